@@ -1,0 +1,37 @@
+// Hermes has no Intl.PluralRules, and without it i18next applies English rules.
+import 'intl-pluralrules';
+import { createInstance, type i18n as I18n } from 'i18next';
+import { createFormatter } from './formatter';
+import { FALLBACK_LANGUAGE } from './languages';
+import type { Locale } from './locale';
+import { en } from './locales/en';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+export type { I18n };
+
+/** Takes effect before it returns, because every resource is bundled. */
+export function applyLocale(i18n: I18n, locale: Locale): void {
+  // The built-in `number` format knows the language but not the region.
+  const { formatAmount } = createFormatter(locale);
+  i18n.services.formatter?.add('number', formatAmount);
+  void i18n.changeLanguage(locale.language);
+}
+
+/** Returns an instance that is ready to translate. */
+export function createI18n(locale: Locale): I18n {
+  const i18n = createInstance();
+  void i18n.init({
+    resources: { en: { translation: en } },
+    lng: locale.language,
+    fallbackLng: FALLBACK_LANGUAGE,
+    initAsync: false,
+    interpolation: { escapeValue: false, skipOnVariables: true },
+  });
+  applyLocale(i18n, locale);
+  return i18n;
+}

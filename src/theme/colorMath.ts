@@ -1,0 +1,63 @@
+import { colord, extend } from 'colord';
+import a11yPlugin from 'colord/plugins/a11y';
+
+extend([a11yPlugin]);
+
+export const BLACK = '#000000';
+export const WHITE = '#FFFFFF';
+
+/** WCAG AA for text. */
+export const MIN_TEXT_CONTRAST = 4.5;
+
+const ADJUSTMENT_STEP_COUNT = 50;
+
+export function getContrast(color: string, background: string): number {
+  return colord(color).contrast(background);
+}
+
+/** The opaque colour of `color` drawn over `background` at `opacity`, 0 to 1. */
+export function blendColors(
+  color: string,
+  background: string,
+  opacity: number,
+): string {
+  const top = colord(color).toRgb();
+  const bottom = colord(background).toRgb();
+  const blendChannel = (channel: 'r' | 'g' | 'b'): number =>
+    top[channel] * opacity + bottom[channel] * (1 - opacity);
+  return colord({
+    r: blendChannel('r'),
+    g: blendChannel('g'),
+    b: blendChannel('b'),
+  }).toHex();
+}
+
+/** Black or white, whichever has more contrast on `background`. */
+export function getGlyphColor(background: string): string {
+  return getContrast(BLACK, background) >= getContrast(WHITE, background)
+    ? BLACK
+    : WHITE;
+}
+
+/**
+ * Moves `color` towards black or white until it has `minContrast` on each of
+ * `backgrounds`, which must be all light or all dark.
+ */
+export function ensureContrast(
+  color: string,
+  backgrounds: readonly [string, ...string[]],
+  minContrast = MIN_TEXT_CONTRAST,
+): string {
+  const extreme = getGlyphColor(backgrounds[0]);
+  for (let step = 0; step < ADJUSTMENT_STEP_COUNT; step += 1) {
+    const candidate = blendColors(extreme, color, step / ADJUSTMENT_STEP_COUNT);
+    if (
+      backgrounds.every(
+        background => getContrast(candidate, background) >= minContrast,
+      )
+    ) {
+      return candidate;
+    }
+  }
+  return extreme;
+}

@@ -1,0 +1,61 @@
+import {
+  BLACK,
+  blendColors,
+  ensureContrast,
+  getGlyphColor,
+  WHITE,
+} from './colorMath';
+import type { Theme } from './resolveTheme';
+
+/** The colours derived from a counter's one colour. All are `#RRGGBB`. */
+export interface CounterScheme {
+  /** The + button, ring, dots and charts. */
+  fill: string;
+  onFill: string;
+  /** The − button and progress tracks. */
+  tint: string;
+  onTint: string;
+  cardBackground: string;
+  cardBorder: string;
+  /** The background of full-screen counting. */
+  screenBackground: string;
+  /** The counter's colour as text, on any surface or on the backgrounds above. */
+  text: string;
+}
+
+/** Keeps an imported colour such as white or black visible on the surface. */
+const MIN_FILL_CONTRAST = { light: 1.5, dark: 3 };
+
+const TINT_OPACITY = 0.18;
+
+/** `color` is any hex colour. */
+export function createCounterScheme(
+  color: string,
+  { isDark, colors }: Theme,
+): CounterScheme {
+  const fill = ensureContrast(
+    color,
+    [colors.surface],
+    MIN_FILL_CONTRAST[isDark ? 'dark' : 'light'],
+  );
+  const cardBackground = blendColors(fill, colors.surface, isDark ? 0.06 : 0);
+  const screenBackground = blendColors(fill, colors.background, 0.06);
+  const tint = blendColors(fill, colors.surface, TINT_OPACITY);
+  const tintGlyph = blendColors(isDark ? WHITE : BLACK, fill, 0.4);
+
+  return {
+    fill,
+    onFill: getGlyphColor(fill),
+    tint,
+    onTint: ensureContrast(tintGlyph, [tint]),
+    cardBackground,
+    cardBorder: blendColors(fill, cardBackground, 0.14),
+    screenBackground,
+    text: ensureContrast(fill, [
+      colors.background,
+      colors.surfaceRaised,
+      cardBackground,
+      screenBackground,
+    ]),
+  };
+}
