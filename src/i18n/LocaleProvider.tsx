@@ -6,6 +6,7 @@ import {
   useMemo,
 } from 'react';
 import { I18nextProvider } from 'react-i18next';
+import type { LayoutDirection } from '../services/Device';
 import type { I18n } from './createI18n';
 import { createFormatter, type Formatter } from './formatter';
 import type { Locale } from './locale';
@@ -13,6 +14,7 @@ import type { Locale } from './locale';
 interface LocaleContextValue {
   locale: Locale;
   formatter: Formatter;
+  layoutDirection: LayoutDirection;
 }
 
 const LocaleContext = createContext<LocaleContextValue | null>(null);
@@ -21,17 +23,20 @@ interface Props {
   /** The caller keeps it in step with `locale`, through `applyLocale`. */
   i18n: I18n;
   locale: Locale;
+  /** Differs from `locale.direction` between a language change and a restart. */
+  layoutDirection?: LayoutDirection;
   children: ReactNode;
 }
 
 export function LocaleProvider({
   i18n,
   locale,
+  layoutDirection = locale.direction,
   children,
 }: Props): ReactElement {
   const value = useMemo(
-    () => ({ locale, formatter: createFormatter(locale) }),
-    [locale],
+    () => ({ locale, formatter: createFormatter(locale), layoutDirection }),
+    [locale, layoutDirection],
   );
   return (
     <I18nextProvider i18n={i18n}>
@@ -54,4 +59,9 @@ export function useLocale(): Locale {
 
 export function useFormatter(): Formatter {
   return useLocaleContext().formatter;
+}
+
+/** The direction that the screen is laid out in now. */
+export function useLayoutDirection(): LayoutDirection {
+  return useLocaleContext().layoutDirection;
 }

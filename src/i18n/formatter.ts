@@ -53,6 +53,8 @@ const TIME_FORMATS = {
 
 const REFERENCE_MONDAY: LocalDay = '2024-01-01';
 
+const BIDI_MARKS = /[\u061C\u200E\u200F]/g;
+
 export type DayFormat = keyof typeof DAY_FORMATS;
 export type MonthFormat = keyof typeof MONTH_FORMATS;
 export type WeekdayFormat = 'long' | 'short' | 'narrow';
@@ -127,7 +129,8 @@ export function createFormatter(locale: Locale): Formatter {
 
   return {
     formatAmount,
-    formatAmountInput: amount => inputFormat.format(roundToHundredths(amount)),
+    formatAmountInput: amount =>
+      inputFormat.format(roundToHundredths(amount)).replace(BIDI_MARKS, ''),
     formatSignedAmount: amount => formatSigned(amountFormat, amount),
     formatAmountWithUnit: (amount, unit) =>
       `${formatAmount(amount)} ${unit}`.trimEnd(),

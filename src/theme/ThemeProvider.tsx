@@ -6,7 +6,7 @@ import {
   useMemo,
 } from 'react';
 import { type CounterScheme, createCounterScheme } from './counterScheme';
-import type { Theme } from './resolveTheme';
+import type { Theme, ThemeColors } from './resolveTheme';
 
 const ThemeContext = createContext<Theme | null>(null);
 
@@ -26,6 +26,14 @@ export function useTheme(): Theme {
     throw new Error('useTheme requires a ThemeProvider');
   }
   return theme;
+}
+
+/** The name of a theme colour, or a colour such as one of a `CounterScheme`. */
+export type Color = keyof ThemeColors | (string & {});
+
+export function useColor(color: Color): string {
+  const { colors } = useTheme();
+  return color in colors ? colors[color as keyof ThemeColors] : color;
 }
 
 export function useCounterScheme(color: string): CounterScheme {

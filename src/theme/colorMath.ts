@@ -1,7 +1,8 @@
 import { colord, extend } from 'colord';
 import a11yPlugin from 'colord/plugins/a11y';
+import mixPlugin from 'colord/plugins/mix';
 
-extend([a11yPlugin]);
+extend([a11yPlugin, mixPlugin]);
 
 export const BLACK = '#000000';
 export const WHITE = '#FFFFFF';
@@ -21,15 +22,7 @@ export function blendColors(
   background: string,
   opacity: number,
 ): string {
-  const top = colord(color).toRgb();
-  const bottom = colord(background).toRgb();
-  const blendChannel = (channel: 'r' | 'g' | 'b'): number =>
-    top[channel] * opacity + bottom[channel] * (1 - opacity);
-  return colord({
-    r: blendChannel('r'),
-    g: blendChannel('g'),
-    b: blendChannel('b'),
-  }).toHex();
+  return colord(background).mix(color, opacity, 'rgb').toHex();
 }
 
 /** Black or white, whichever has more contrast on `background`. */

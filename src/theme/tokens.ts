@@ -11,6 +11,7 @@ export const SPACING = {
 } as const;
 
 export const RADII = {
+  dialog: 28,
   card: 24,
   panel: 20,
   button: 16,
@@ -23,7 +24,11 @@ export const MIN_TOUCH_SIZE = 48;
 /** On tablets, content is centred in a column of this width. */
 export const MAX_CONTENT_WIDTH = 640;
 
+export const MAX_DIALOG_WIDTH = 400;
+
 export const DISABLED_OPACITY = 0.4;
+
+export const SCRIM_OPACITY = 0.55;
 
 /** In milliseconds. */
 export const DURATIONS = { press: 90, change: 180, dialog: 220 } as const;

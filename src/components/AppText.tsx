@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+import { useLayoutDirection } from '../i18n/LocaleProvider';
+import { type Color, useColor } from '../theme/ThemeProvider';
+import { type TextVariant, TYPOGRAPHY } from '../theme/tokens';
+
+interface Props extends TextProps {
+  variant?: TextVariant;
+  color?: Color;
+  isCentered?: boolean;
+  /** Gives every digit the same width, for numbers that change or align. */
+  isTabular?: boolean;
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  isCentered = false,
+  isTabular = false,
+  style,
+  ...textProps
+}: Props): ReactElement {
+  const resolvedColor = useColor(color);
+  // iOS aligns text by its writing direction, not by the layout direction.
+  const writingDirection = useLayoutDirection();
+  return (
+    <Text
+      {...textProps}
+      style={[
+        TYPOGRAPHY[variant],
+        { color: resolvedColor, writingDirection },
+        isCentered && styles.centered,
+        isTabular && styles.tabular,
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  centered: { textAlign: 'center' },
+  tabular: { fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,70 @@
+import { type ReactElement, type ReactNode, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import Modal from 'react-native-modal';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useStore } from 'zustand';
+import { useTheme } from '../theme/ThemeProvider';
+import { DURATIONS, SCRIM_OPACITY } from '../theme/tokens';
+import { DialogLayer, type DialogLayerHandle } from './dialog/DialogLayer';
+import { createDialogStore } from './dialog/dialogStore';
+import { DialogContext } from './dialog/useDialog';
+import { ToastHost } from './Toast';
+
+export { type MenuItem, useActionMenu } from './dialog/useActionMenu';
+export { useConfirm, useConfirmDiscard } from './dialog/useConfirm';
+export { useDialog } from './dialog/useDialog';
+export { useDialogDiscardGuard } from './dialog/useDialogDiscardGuard';
+
+interface Props {
+  children: ReactNode;
+}
+
+/** Hosts every dialog and sheet in one native modal. */
+export function DialogProvider({ children }: Props): ReactElement {
+  const { colors } = useTheme();
+  const [store] = useState(createDialogStore);
+  const { dialogs, isVisible, showDialog, handleHidden } = useStore(store);
+  const topmostLayer = useRef<DialogLayerHandle>(null);
+  const shouldFade = useReducedMotion() || dialogs[0]?.presentation === 'alert';
+
+  return (
+    <DialogContext value={showDialog}>
+      {children}
+      <Modal
+        isVisible={isVisible}
+        animationIn={shouldFade ? 'fadeIn' : 'slideInUp'}
+        animationOut={shouldFade ? 'fadeOut' : 'slideOutDown'}
+        animationInTiming={DURATIONS.dialog}
+        animationOutTiming={DURATIONS.change}
+        backdropTransitionInTiming={DURATIONS.dialog}
+        backdropTransitionOutTiming={DURATIONS.change}
+        backdropColor={colors.scrim}
+        backdropOpacity={SCRIM_OPACITY}
+        useNativeDriver
+        statusBarTranslucent
+        onBackButtonPress={() => topmostLayer.current?.requestDismissal()}
+        onModalHide={handleHidden}
+        style={styles.modal}
+      >
+        {dialogs.map((dialog, index) => {
+          const isTopmost = index === dialogs.length - 1;
+          return (
+            <DialogLayer
+              key={dialog.title}
+              ref={isTopmost ? topmostLayer : undefined}
+              dialog={dialog}
+              isTopmost={isTopmost}
+              hasScrim={index > 0}
+            />
+          );
+        })}
+        {/* The native modal covers the root host. */}
+        {isVisible && <ToastHost />}
+      </Modal>
+    </DialogContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  modal: { margin: 0 },
+});

@@ -1,0 +1,30 @@
+import { type ReactElement, useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { SPACING } from '../theme/tokens';
+import { AppText } from './AppText';
+
+interface Props {
+  message: string;
+}
+
+/** A validation message, announced when it appears or changes. */
+export function FieldError({ message }: Props): ReactElement {
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
+  return (
+    <AppText
+      role="alert"
+      variant="caption"
+      color="danger"
+      style={styles.message}
+    >
+      {message}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  message: { paddingHorizontal: SPACING.tiny },
+});

@@ -1,0 +1,104 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import {
+  type StyleProp,
+  StyleSheet,
+  Text,
+  type TextStyle,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from 'react-native';
+import { type Color, useColor } from '../theme/ThemeProvider';
+import { FONTS } from '../theme/tokens';
+import { AppText } from './AppText';
+import { computeFittingFontSize, LETTER_SPACING_EM } from './numberMetrics';
+
+/** These numbers are large already, so they follow the font scale only in part. */
+const MAX_FONT_SCALE = 1.3;
+const LINE_HEIGHT_EM = 1.22;
+
+export interface NumberStyle extends TextStyle {
+  fontSize: number;
+}
+
+export interface FittedNumberProps {
+  /** A formatted number or time. */
+  text: string;
+  maxFontSize: number;
+  /** Small muted text after the number. It wraps below when both do not fit. */
+  unit?: string;
+  color?: Color;
+  isCentered?: boolean;
+  /** Defaults to `text` followed by `unit`. */
+  accessibleName?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+interface Props extends FittedNumberProps {
+  /** Replaces the plain `Text` that draws the number. */
+  renderNumber?: (numberStyle: NumberStyle) => ReactNode;
+}
+
+/**
+ * A bold number that shrinks to fit on one line. It takes its width from its
+ * parent, so in a row it needs `flex: 1`.
+ */
+export function FittedNumber({
+  text,
+  maxFontSize,
+  unit = '',
+  color = 'text',
+  isCentered = false,
+  accessibleName = `${text} ${unit}`.trimEnd(),
+  style,
+  renderNumber,
+}: Props): ReactElement {
+  const { fontScale, width: windowWidth } = useWindowDimensions();
+  // It is 0 before the first layout and while the screen is hidden.
+  const [measuredWidth, setMeasuredWidth] = useState(0);
+  const fontSize = computeFittingFontSize(
+    text,
+    measuredWidth || windowWidth,
+    maxFontSize * Math.min(fontScale, MAX_FONT_SCALE),
+  );
+  const numberStyle: NumberStyle = {
+    color: useColor(color),
+    fontFamily: FONTS.bold,
+    fontVariant: ['tabular-nums'],
+    fontSize,
+    lineHeight: Math.ceil(fontSize * LINE_HEIGHT_EM),
+    letterSpacing: fontSize * LETTER_SPACING_EM,
+  };
+
+  return (
+    <View
+      accessible
+      aria-label={accessibleName}
+      onLayout={event => setMeasuredWidth(event.nativeEvent.layout.width)}
+      style={[styles.line, isCentered && styles.centered, style]}
+    >
+      {renderNumber?.(numberStyle) ?? (
+        <Text allowFontScaling={false} style={numberStyle}>
+          {text}
+        </Text>
+      )}
+      {unit !== '' && (
+        <AppText variant="callout" color="textMuted" style={styles.unit}>
+          {unit}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: 6,
+  },
+  centered: { justifyContent: 'center' },
+  unit: { flexShrink: 1, fontFamily: FONTS.semiBold },
+});

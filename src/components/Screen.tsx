@@ -1,0 +1,114 @@
+import type { ReactElement, ReactNode, Ref } from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { type Color, useColor } from '../theme/ThemeProvider';
+import { MAX_CONTENT_WIDTH, SPACING } from '../theme/tokens';
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+
+interface Props extends ScreenHeaderProps {
+  /** Replaces the standard header; `null` shows none. */
+  header?: ReactNode;
+  /** Pinned above the keyboard and the bottom inset. */
+  footer?: ReactNode;
+  /** Drawn over the whole screen, insets included. */
+  overlay?: ReactNode;
+  /**
+   * When false, the body has no padding and, without a footer, reaches the
+   * bottom edge; its content applies `useBottomPadding`.
+   */
+  isScrollable?: boolean;
+  scrollRef?: Ref<ScrollView>;
+  backgroundColor?: Color;
+  contentStyle?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+/** The padding that keeps content clear of the home indicator or navigation bar. */
+export function useBottomPadding(): number {
+  return Math.max(useSafeAreaInsets().bottom + SPACING.small, SPACING.large);
+}
+
+export function Screen({
+  header,
+  footer,
+  overlay,
+  isScrollable = true,
+  scrollRef,
+  backgroundColor = 'background',
+  contentStyle,
+  children,
+  ...headerProps
+}: Props): ReactElement {
+  const insets = useSafeAreaInsets();
+  const bottomPadding = useBottomPadding();
+  const backgroundStyle = { backgroundColor: useColor(backgroundColor) };
+  const insetStyle = {
+    paddingTop: insets.top,
+    paddingHorizontal: Math.max(insets.left, insets.right),
+  };
+
+  return (
+    <View style={[styles.fill, backgroundStyle]}>
+      {/* Edge-to-edge Android does not resize the window, so it pads as iOS does. */}
+      <KeyboardAvoidingView
+        behavior="padding"
+        // The keyboard covers the bottom inset, which the content already pads.
+        keyboardVerticalOffset={-insets.bottom}
+        style={[styles.fill, insetStyle]}
+      >
+        <View style={styles.column}>
+          {header === undefined ? <ScreenHeader {...headerProps} /> : header}
+          {isScrollable ? (
+            <ScrollView
+              ref={scrollRef}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[
+                styles.scrollContent,
+                { paddingBottom: footer ? SPACING.medium : bottomPadding },
+                contentStyle,
+              ]}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={[styles.fill, contentStyle]}>{children}</View>
+          )}
+          {footer ? (
+            <View style={[styles.footer, { paddingBottom: bottomPadding }]}>
+              {footer}
+            </View>
+          ) : null}
+        </View>
+      </KeyboardAvoidingView>
+      {overlay}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: {
+    flex: 1,
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+  },
+  scrollContent: {
+    flexGrow: 1,
+    gap: SPACING.medium,
+    paddingHorizontal: SPACING.large,
+    paddingTop: SPACING.tiny,
+  },
+  footer: {
+    gap: SPACING.small,
+    paddingHorizontal: SPACING.large,
+    paddingTop: SPACING.small,
+  },
+});

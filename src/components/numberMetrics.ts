@@ -1,0 +1,30 @@
+/** Upper bounds of advance widths in Inter Bold with tabular figures, in em. */
+const DIGIT_WIDTH = 0.66;
+const SEPARATOR_WIDTH = 0.34;
+const OTHER_WIDTH = 1;
+
+const DIGIT_OR_SIGN = /[\d\u0660-\u0669+\-−]/;
+const SEPARATOR = /[.,:'’\s\u066B\u066C]/;
+
+export const LETTER_SPACING_EM = -0.03;
+
+function getCharacterWidth(character: string): number {
+  if (DIGIT_OR_SIGN.test(character)) {
+    return DIGIT_WIDTH;
+  }
+  return SEPARATOR.test(character) ? SEPARATOR_WIDTH : OTHER_WIDTH;
+}
+
+/** The largest font size, up to `maxFontSize`, at which `text` fits in `availableWidth`. */
+export function computeFittingFontSize(
+  text: string,
+  availableWidth: number,
+  maxFontSize: number,
+): number {
+  const widthInEm = [...text].reduce(
+    (sum, character) => sum + getCharacterWidth(character) + LETTER_SPACING_EM,
+    0,
+  );
+  const fittingFontSize = Math.floor(availableWidth / widthInEm);
+  return Math.max(1, Math.min(maxFontSize, fittingFontSize));
+}
