@@ -1,0 +1,2 @@
+<!-- JavaScript refers to this drawable by name, which the resource shrinker cannot detect. -->
+<resources xmlns:tools="http://schemas.android.com/tools" tools:keep="@drawable/ic_notification" />
