@@ -1,0 +1,36 @@
+import { MAX_AMOUNT } from './amount';
+import type { CounterFields } from './counter';
+import type { StepKind } from './countEvent';
+import { RejectionError } from './RejectionError';
+
+type OptionalBounds = Pick<CounterFields, 'min' | 'max'>;
+
+/** `MAX_AMOUNT` stands in for a bound that is not set. */
+function getBounds({ min, max }: OptionalBounds): { min: number; max: number } {
+  return { min: min ?? -MAX_AMOUNT, max: max ?? MAX_AMOUNT };
+}
+
+export function clampToBounds(value: number, counter: OptionalBounds): number {
+  const { min, max } = getBounds(counter);
+  return Math.min(Math.max(value, min), max);
+}
+
+export function assertWithinBounds(
+  value: number,
+  counter: OptionalBounds,
+): void {
+  const bound = clampToBounds(value, counter);
+  if (value !== bound) {
+    throw new RejectionError(value < bound ? 'belowMin' : 'aboveMax', bound);
+  }
+}
+
+/** Whether `value` is at the bound that a step of `kind` moves towards. */
+export function isAtBound(
+  value: number,
+  counter: OptionalBounds,
+  kind: StepKind,
+): boolean {
+  const { min, max } = getBounds(counter);
+  return value === (kind === 'inc' ? max : min);
+}

@@ -1,0 +1,55 @@
+import { roundAmount } from './amount';
+import { clampToBounds } from './bounds';
+import type { Counter } from './counter';
+import type { StepKind, ValueChange } from './countEvent';
+import { RejectionError } from './RejectionError';
+
+/** `delta` is not 0; its sign decides the kind. */
+export function computeDeltaChange(value: number, delta: number): ValueChange {
+  return {
+    kind: delta > 0 ? 'inc' : 'dec',
+    delta,
+    valueAfter: roundAmount(value + delta),
+  };
+}
+
+/** One step, clamped to the bounds. Throws `RejectionError` at a bound. */
+export function computeStepChange(
+  counter: Pick<Counter, 'value' | 'step' | 'min' | 'max'>,
+  kind: StepKind,
+): ValueChange {
+  const { value, step } = counter;
+  const valueAfter = clampToBounds(
+    roundAmount(kind === 'inc' ? value + step : value - step),
+    counter,
+  );
+  if (valueAfter === value) {
+    throw new RejectionError(kind === 'inc' ? 'atMax' : 'atMin', value);
+  }
+  return { kind, delta: roundAmount(valueAfter - value), valueAfter };
+}
+
+export function computeSetChange(
+  value: number,
+  valueAfter: number,
+): ValueChange {
+  return { kind: 'set', delta: roundAmount(valueAfter - value), valueAfter };
+}
+
+/** The delta is 0 because a reset counts nothing. */
+export function computeResetChange(valueAfter: number): ValueChange {
+  return { kind: 'reset', delta: 0, valueAfter };
+}
+
+/** `change` applied to another `value`: steps keep their delta, the rest their result. */
+export function reapplyChange(value: number, change: ValueChange): ValueChange {
+  switch (change.kind) {
+    case 'inc':
+    case 'dec':
+      return { ...computeDeltaChange(value, change.delta), kind: change.kind };
+    case 'set':
+      return computeSetChange(value, change.valueAfter);
+    case 'reset':
+      return computeResetChange(change.valueAfter);
+  }
+}
