@@ -1,0 +1,41 @@
+import Info from 'lucide-react-native/icons/info';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Row } from '../../components/Row';
+import { RowGroup } from '../../components/RowGroup';
+import { Screen } from '../../components/Screen';
+import type { ScreenProps } from '../../navigation/routes';
+import { ProStatusCard } from '../pro/ProStatusCard';
+import { RestorePurchaseRow } from '../pro/RestorePurchaseRow';
+import { AppearanceSection } from './AppearanceSection';
+import { CountingSection } from './CountingSection';
+import { DataSection } from './DataSection';
+import { FeedbackRow } from './FeedbackRow';
+import { RestartBanner, useIsRestartRequired } from './RestartBanner';
+
+export function SettingsScreen({
+  navigation,
+}: ScreenProps<'Settings'>): ReactElement {
+  const { t } = useTranslation();
+  const isRestartRequired = useIsRestartRequired();
+
+  return (
+    <Screen title={t('settings.title')} onBack={() => navigation.goBack()}>
+      {isRestartRequired && <RestartBanner />}
+      <ProStatusCard />
+      <AppearanceSection />
+      <CountingSection />
+      <DataSection />
+      <RowGroup label={t('settings.support')}>
+        <RestorePurchaseRow />
+        <FeedbackRow />
+        <Row
+          icon={Info}
+          title={t('settings.about.title')}
+          hasChevron
+          onPress={() => navigation.navigate('About')}
+        />
+      </RowGroup>
+    </Screen>
+  );
+}
