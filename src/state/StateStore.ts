@@ -32,6 +32,8 @@ export interface AppState extends NotificationState {
   wallpaperPalette: WallpaperPalette | null;
   /** From 0 to 1 while a long change to a counter's history runs, otherwise null. */
   historyProgress: number | null;
+  /** Collapses the ad slot until the next foreground. */
+  hasAdFailed: boolean;
 }
 
 /** The first argument of every action. It exists outside React. */
@@ -58,6 +60,7 @@ export function createStateStore(services: Services): StateStore {
     locale,
     wallpaperPalette: null,
     historyProgress: null,
+    hasAdFailed: false,
   }));
   return {
     ...stateApi,

@@ -7,8 +7,9 @@ import { syncReminders } from './syncReminders';
 import { getTimeContext } from './timeContext';
 import { watchNotifications } from './watchNotifications';
 
-/** Runs at launch, on foreground and on Retry. It does not wait for the store. */
+/** Runs at launch, on foreground and on Retry. It does not wait for `Billing`. */
 export async function refreshApp(store: StateStore): Promise<void> {
+  store.setState({ hasAdFailed: false });
   await loadState(store);
   if (store.getState().status === 'ready') {
     void verifyEntitlement(store);

@@ -1,0 +1,5 @@
+import { useAppState } from './useStateStore';
+
+export function useIsAdVisible(): boolean {
+  return useAppState(state => !state.entitlement.isPro && !state.hasAdFailed);
+}

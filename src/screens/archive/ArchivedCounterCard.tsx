@@ -1,0 +1,73 @@
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AnimatedValue } from '../../components/AnimatedValue';
+import { AppText } from '../../components/AppText';
+import { Chip } from '../../components/Chip';
+import { Panel } from '../../components/Panel';
+import type { CounterSummary } from '../../domain/counterSummary';
+import { useDeleteCounter } from '../../hooks/useDeleteCounter';
+import { useRestoreCounter } from '../../hooks/useRestoreCounter';
+import { useCounterScheme } from '../../theme/ThemeProvider';
+import { RADII, SPACING } from '../../theme/tokens';
+
+interface Props {
+  summary: CounterSummary;
+}
+
+export function ArchivedCounterCard({
+  summary: { counter, value },
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const scheme = useCounterScheme(counter.color);
+  const restoreCounter = useRestoreCounter();
+  const deleteCounter = useDeleteCounter();
+  const { name } = counter;
+
+  return (
+    <Panel
+      style={[
+        styles.card,
+        {
+          backgroundColor: scheme.cardBackground,
+          borderColor: scheme.cardBorder,
+        },
+      ]}
+    >
+      <View style={styles.row}>
+        <View style={[styles.swatch, { backgroundColor: scheme.fill }]} />
+        <AppText variant="bodyStrong" style={styles.name}>
+          {name}
+        </AppText>
+      </View>
+      <AnimatedValue value={value} unit={counter.suffix} maxFontSize={30} />
+      <View style={[styles.row, styles.actions]}>
+        <Chip
+          icon={ArchiveRestore}
+          label={t('archive.restore')}
+          accessibleName={t('archive.restoreCounter', { name })}
+          onPress={() => restoreCounter(counter)}
+          style={styles.action}
+        />
+        <Chip
+          icon={Trash}
+          label={t('common.delete')}
+          accessibleName={t('archive.deleteCounter', { name })}
+          onPress={() => void deleteCounter(counter)}
+          style={styles.action}
+        />
+      </View>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderRadius: RADII.card, borderWidth: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.small },
+  swatch: { width: 12, height: 12, borderRadius: RADII.pill },
+  name: { flexShrink: 1 },
+  actions: { flexWrap: 'wrap', marginTop: SPACING.small },
+  action: { flexGrow: 1 },
+});

@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Divider } from '../../components/Divider';
+import { useIsAdVisible } from '../../hooks/useIsAdVisible';
+import { useStateStore } from '../../hooks/useStateStore';
+import { useTheme } from '../../theme/ThemeProvider';
+
+/** The ad slot at the bottom edge of Home. While it shows, it covers the bottom inset. */
+export function AdBanner(): ReactElement | null {
+  const store = useStateStore();
+  const navigation = useNavigation();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const isAdVisible = useIsAdVisible();
+  const { AdSlot } = store.services;
+
+  if (!isAdVisible) {
+    return null;
+  }
+  return (
+    <View
+      style={{ backgroundColor: colors.surface, paddingBottom: insets.bottom }}
+    >
+      <Divider />
+      <AdSlot
+        onUpgradePress={() => navigation.navigate('Paywall')}
+        onError={() => store.setState({ hasAdFailed: true })}
+      />
+    </View>
+  );
+}
