@@ -1,0 +1,15 @@
+import type { Scene } from '../screenshots/Scene';
+
+export const scenes: Scene[] = [
+  {
+    name: 'launch-database-failure',
+    options: { scenario: undefined, actions: ['failOpenDatabase'] },
+    async runSteps({ t, pressControl }) {
+      await pressControl(t('common.retry'));
+    },
+  },
+  {
+    name: 'launch-wallpaper-colors',
+    options: { actions: ['toggleWallpaper'] },
+  },
+];
