@@ -1,6 +1,6 @@
 import type { Reminder, ReminderKind } from '../domain/reminder';
 import type { Database } from '../services/Database';
-import { upsertRow } from './statements';
+import { updateRow, upsertRow } from './statements';
 
 type ReminderRow = {
   id: string;
@@ -56,11 +56,32 @@ export async function readReminders(database: Database): Promise<Reminder[]> {
   return rows.map(decodeReminder);
 }
 
+export async function readReminder(
+  database: Database,
+  reminderId: string,
+): Promise<Reminder | null> {
+  const [row] = await database.execute<ReminderRow>(
+    'SELECT * FROM reminders WHERE id = ?',
+    [reminderId],
+  );
+  return row ? decodeReminder(row) : null;
+}
+
 export async function saveReminder(
   database: Database,
   reminder: Reminder,
 ): Promise<void> {
   await upsertRow(database, 'reminders', encodeReminder(reminder));
+}
+
+export async function saveScheduledIds(
+  database: Database,
+  reminderId: string,
+  scheduledIds: string[],
+): Promise<void> {
+  await updateRow(database, 'reminders', reminderId, {
+    scheduled_ids: JSON.stringify(scheduledIds),
+  });
 }
 
 export async function deleteReminderRow(
