@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { DateTimeRow } from '../../components/DateTimeRow';
+import { FieldError } from '../../components/FieldError';
+import { RowGroup } from '../../components/RowGroup';
+import type { EntryTime } from '../../domain/entryTime';
+import { addDays, getDayStartTime } from '../../domain/localDay';
+import { useAppState, useServices } from '../../hooks/useStateStore';
+import { useFormatter } from '../../i18n/LocaleProvider';
+import { SPACING } from '../../theme/tokens';
+import { useEntryDayText } from './useEntryDayText';
+
+interface Props {
+  entryTime: EntryTime;
+  isFuture: boolean;
+  onChange: (entryTime: EntryTime) => void;
+}
+
+/** The day and time of a past entry. */
+export function EntryTimeFields({
+  entryTime,
+  isFuture,
+  onChange,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const { formatDay, formatTime } = useFormatter();
+  const { DateTimePicker } = useServices();
+  const today = useAppState(state => state.today);
+  const dayStartTime = useAppState(state =>
+    getDayStartTime(state.settings.dayStartHour),
+  );
+  const dayText = useEntryDayText(entryTime.day);
+  const timeText = formatTime(entryTime.time);
+
+  return (
+    <View style={styles.fields}>
+      <RowGroup>
+        <DateTimeRow
+          Picker={DateTimePicker}
+          mode="date"
+          label={t('detail.addEntry.day')}
+          value={entryTime.day}
+          valueText={dayText}
+          maximumDay={today}
+          onChange={day => onChange({ ...entryTime, day })}
+        />
+        <DateTimeRow
+          Picker={DateTimePicker}
+          mode="time"
+          label={t('detail.addEntry.time')}
+          value={entryTime.time}
+          valueText={timeText}
+          onChange={time => onChange({ ...entryTime, time })}
+        />
+      </RowGroup>
+      {isFuture && <FieldError message={t('errors.rejection.futureEntry')} />}
+      {entryTime.time < dayStartTime && (
+        <AppText variant="caption" color="textMuted" style={styles.note}>
+          {t('detail.addEntry.afterMidnight', {
+            dayStart: formatTime(dayStartTime),
+            time: timeText,
+            calendarDay: formatDay(addDays(entryTime.day, 1), 'long'),
+          })}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { gap: 6 },
+  note: { paddingHorizontal: SPACING.tiny },
+});

@@ -1,0 +1,79 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Maximize2 from 'lucide-react-native/icons/maximize-2';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../components/IconButton';
+import { Screen } from '../../components/Screen';
+import { showToast } from '../../components/Toast';
+import type { LocalDay } from '../../domain/localDay';
+import { useCloseWhenRemoved } from '../../hooks/useCloseWhenRemoved';
+import { useCounterSummary } from '../../hooks/useCounterSummary';
+import type { ScreenProps } from '../../navigation/routes';
+import { ReminderList } from '../reminders/ReminderList';
+import { StatisticsLink } from '../statistics/StatisticsLink';
+import { CountingControls } from './CountingControls';
+import { EntryActions } from './EntryActions';
+import { LockedNotice } from './LockedNotice';
+import { StreakPanel } from './StreakPanel';
+import { useCounterMenu } from './useCounterMenu';
+
+export function CounterDetailScreen({
+  navigation,
+  route,
+}: ScreenProps<'CounterDetail'>): ReactElement {
+  const { counterId } = route.params;
+  const { t } = useTranslation();
+  const summary = useCounterSummary(counterId);
+  const { counter } = summary;
+  const openMenu = useCounterMenu(counter);
+  useCloseWhenRemoved(counterId);
+
+  function openAddEntry(day?: LocalDay): void {
+    if (counter.locked) {
+      showToast({ kind: 'info', message: t('errors.rejection.locked') });
+    } else {
+      navigation.navigate('AddEntry', { counterId, day });
+    }
+  }
+
+  return (
+    <Screen
+      title={counter.name}
+      onBack={() => navigation.goBack()}
+      actions={
+        <>
+          <IconButton
+            icon={Maximize2}
+            iconSize={20}
+            label={t('detail.fullScreen')}
+            onPress={() =>
+              navigation.navigate('FullScreenCounter', { counterId })
+            }
+          />
+          <IconButton
+            icon={Pencil}
+            iconSize={20}
+            label={t('common.edit')}
+            onPress={() => navigation.navigate('CounterEditor', { counterId })}
+          />
+          <IconButton
+            icon={Ellipsis}
+            label={t('detail.moreActions')}
+            onPress={() => void openMenu()}
+          />
+        </>
+      }
+    >
+      <CountingControls summary={summary} />
+      {counter.locked ? (
+        <LockedNotice counterId={counterId} />
+      ) : (
+        <EntryActions summary={summary} onAddEntry={openAddEntry} />
+      )}
+      <StreakPanel summary={summary} onAddEntry={openAddEntry} />
+      <StatisticsLink counterId={counterId} />
+      <ReminderList counterId={counterId} />
+    </Screen>
+  );
+}

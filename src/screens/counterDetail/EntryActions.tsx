@@ -1,0 +1,66 @@
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import Hash from 'lucide-react-native/icons/hash';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Chip } from '../../components/Chip';
+import { useDialog } from '../../components/DialogProvider';
+import { UndoIcon } from '../../components/directionalIcons';
+import type { CounterSummary } from '../../domain/counterSummary';
+import { useExclusiveAction } from '../../hooks/useExclusiveAction';
+import { useUndoEntry } from '../../hooks/useUndoEntry';
+import { SetValueForm } from './SetValueForm';
+
+interface Props {
+  summary: CounterSummary;
+  onAddEntry: () => void;
+}
+
+/** Undo, Add entry and Set value. */
+export function EntryActions({ summary, onAddEntry }: Props): ReactElement {
+  const { t } = useTranslation();
+  const showDialog = useDialog();
+  const { runAction } = useExclusiveAction();
+  const { canUndo, undoEntry } = useUndoEntry(summary);
+
+  function openSetValue(): void {
+    void showDialog({
+      title: t('detail.setValue.title'),
+      renderContent: close => (
+        <SetValueForm summary={summary} runAction={runAction} onSaved={close} />
+      ),
+    });
+  }
+
+  return (
+    <View style={styles.row}>
+      <Chip
+        icon={UndoIcon}
+        label={t('common.undo')}
+        isDisabled={!canUndo}
+        onPress={undoEntry}
+        isCompact
+        style={styles.chip}
+      />
+      <Chip
+        icon={CalendarPlus}
+        label={t('detail.addEntry.title')}
+        onPress={onAddEntry}
+        isCompact
+        style={styles.chip}
+      />
+      <Chip
+        icon={Hash}
+        label={t('detail.setValue.title')}
+        onPress={openSetValue}
+        isCompact
+        style={styles.chip}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+  chip: { flexGrow: 1, flexShrink: 1 },
+});

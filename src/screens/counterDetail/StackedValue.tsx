@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AnimatedValue } from '../../components/AnimatedValue';
+import { AppText } from '../../components/AppText';
+import type { CounterSummary } from '../../domain/counterSummary';
+import { useFormatter } from '../../i18n/LocaleProvider';
+import type { Color } from '../../theme/ThemeProvider';
+import type { TextVariant } from '../../theme/tokens';
+
+/** The font scale above which the value and its unit stop growing. */
+export const MAX_VALUE_FONT_SCALE = 1.3;
+
+interface Props {
+  summary: CounterSummary;
+  maxFontSize: number;
+  unitVariant: TextVariant;
+  color?: Color;
+}
+
+/** A counter's value, centred above its unit. */
+export function StackedValue({
+  summary,
+  maxFontSize,
+  unitVariant,
+  color,
+}: Props): ReactElement {
+  const { formatAmountWithUnit } = useFormatter();
+  const { value, counter } = summary;
+  return (
+    <View style={styles.stack}>
+      <AnimatedValue
+        value={value}
+        maxFontSize={maxFontSize}
+        color={color}
+        isCentered
+        accessibleName={formatAmountWithUnit(value, counter.suffix)}
+      />
+      {counter.suffix !== '' && (
+        <AppText
+          aria-hidden
+          variant={unitVariant}
+          isCentered
+          maxFontSizeMultiplier={MAX_VALUE_FONT_SCALE}
+          style={styles.unit}
+        >
+          {counter.suffix}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { alignSelf: 'stretch' },
+  // Offsets the empty space in the number's line box.
+  unit: { marginTop: -SPACING.tiny, marginBottom: SPACING.medium },
+});

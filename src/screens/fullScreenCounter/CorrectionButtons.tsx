@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { UndoIcon } from '../../components/directionalIcons';
+import { Icon } from '../../components/Icon';
+import { PressableScale } from '../../components/PressableScale';
+import { StepButton } from '../../components/StepButton';
+import type { CounterSummary } from '../../domain/counterSummary';
+import { useUndoEntry } from '../../hooks/useUndoEntry';
+import { useCounterScheme } from '../../theme/ThemeProvider';
+import { RADII, SPACING } from '../../theme/tokens';
+
+interface Props {
+  summary: CounterSummary;
+  onDecrease: () => void;
+}
+
+/** − and Undo. */
+export function CorrectionButtons({
+  summary,
+  onDecrease,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const { name, color } = summary.counter;
+  const scheme = useCounterScheme(color);
+  const { canUndo, undoEntry } = useUndoEntry(summary);
+
+  return (
+    <View style={styles.row}>
+      <StepButton
+        kind="dec"
+        counterName={name}
+        color={color}
+        onPress={onDecrease}
+        style={styles.button}
+      />
+      <PressableScale
+        aria-label={t('common.undo')}
+        disabled={!canUndo}
+        onPress={undoEntry}
+        style={[styles.button, styles.undo, { backgroundColor: scheme.tint }]}
+      >
+        <Icon icon={UndoIcon} color={scheme.onTint} />
+        <AppText
+          variant="bodyStrong"
+          color={scheme.onTint}
+          isCentered
+          maxFontSizeMultiplier={1.3}
+        >
+          {t('common.undo')}
+        </AppText>
+      </PressableScale>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING.medium },
+  button: { flex: 1, minHeight: 64, padding: SPACING.small },
+  undo: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: SPACING.small,
+    borderRadius: RADII.panel,
+  },
+});

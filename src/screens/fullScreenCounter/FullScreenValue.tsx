@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { ProgressBar } from '../../components/ProgressBar';
+import type { CounterSummary } from '../../domain/counterSummary';
+import { useCounterScheme } from '../../theme/ThemeProvider';
+import { SPACING } from '../../theme/tokens';
+import { GoalCaption } from '../counterDetail/GoalCaption';
+import { GoalPulse } from '../counterDetail/GoalPulse';
+import { StackedValue } from '../counterDetail/StackedValue';
+
+/** The value's largest font size, as a fraction of the window's height. */
+const VALUE_HEIGHT_FRACTION = 0.2;
+
+interface Props {
+  summary: CounterSummary;
+}
+
+/** The value, the progress towards a goal and the hint. */
+export function FullScreenValue({ summary }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { counter, goalProgress } = summary;
+  const scheme = useCounterScheme(counter.color);
+  const { height, fontScale } = useWindowDimensions();
+
+  return (
+    <View style={styles.content}>
+      <GoalPulse isReached={goalProgress?.status === 'reached'}>
+        <StackedValue
+          summary={summary}
+          // The screen cannot scroll, so the value yields space to larger text.
+          maxFontSize={(height * VALUE_HEIGHT_FRACTION) / fontScale}
+          unitVariant="headline"
+          color={scheme.text}
+        />
+      </GoalPulse>
+      {goalProgress && (
+        <View style={styles.goal}>
+          <ProgressBar
+            fraction={goalProgress.fraction}
+            color={goalProgress.status === 'exceeded' ? 'danger' : scheme.fill}
+            trackColor={scheme.tint}
+            style={styles.progressBar}
+          />
+          <GoalCaption progress={goalProgress} />
+        </View>
+      )}
+      {!counter.locked && (
+        <AppText variant="callout" color="textMuted" isCentered>
+          {t('detail.tapAnywhere')}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.large },
+  goal: { gap: SPACING.medium, paddingBottom: SPACING.small },
+  progressBar: { alignSelf: 'center', width: 208, height: 10 },
+});
