@@ -5,7 +5,7 @@ import { AppText } from '../../components/AppText';
 import type { CounterSummary } from '../../domain/counterSummary';
 import { useFormatter } from '../../i18n/LocaleProvider';
 import type { Color } from '../../theme/ThemeProvider';
-import type { TextVariant } from '../../theme/tokens';
+import { SPACING, type TextVariant } from '../../theme/tokens';
 
 /** The font scale above which the value and its unit stop growing. */
 export const MAX_VALUE_FONT_SCALE = 1.3;
