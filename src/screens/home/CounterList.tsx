@@ -1,0 +1,107 @@
+import { type ReactElement, useCallback, useMemo, useRef } from 'react';
+import type { FlatList } from 'react-native';
+import { Gesture } from 'react-native-gesture-handler';
+import { LinearTransition } from 'react-native-reanimated';
+import ReorderableList, {
+  type ReorderableListDragEndEvent,
+} from 'react-native-reorderable-list';
+import { scheduleOnRN } from 'react-native-worklets';
+import { DURATIONS, SPACING } from '../../theme/tokens';
+import { CounterListItem } from './CounterListItem';
+import { useCounterOrder } from './useCounterOrder';
+
+/** The list's pan cancels a press once it activates, so it waits for this many points. */
+const DRAG_ACTIVATION_OFFSET = 16;
+
+const LAYOUT_ANIMATION = LinearTransition.duration(DURATIONS.dialog);
+
+/** The library's default makes the dragged card translucent. */
+const CELL_ANIMATIONS = { opacity: 1 };
+
+/** In screen heights. */
+const RENDER_WINDOW_SIZE = 7;
+
+interface Props {
+  counterIds: string[];
+  /** The last counter if it was just added. The list scrolls to it, then calls `onAddedShown`. */
+  addedId: string | null;
+  onAddedShown: () => void;
+  isReordering: boolean;
+  /** Called when a long press ends without moving its card. */
+  onReorderRequest: () => void;
+  bottomPadding: number;
+}
+
+export function CounterList({
+  counterIds,
+  addedId,
+  onAddedShown,
+  isReordering,
+  onReorderRequest,
+  bottomPadding,
+}: Props): ReactElement {
+  const listRef = useRef<FlatList<string>>(null);
+  const { orderedIds, moveCounter } = useCounterOrder(counterIds);
+  const panGesture = useMemo(
+    () =>
+      Gesture.Pan().activeOffsetY([
+        -DRAG_ACTIVATION_OFFSET,
+        DRAG_ACTIVATION_OFFSET,
+      ]),
+    [],
+  );
+
+  const handleDragEnd = useCallback(
+    ({ from, to }: ReorderableListDragEndEvent) => {
+      'worklet';
+      if (from === to) {
+        scheduleOnRN(onReorderRequest);
+      }
+    },
+    [onReorderRequest],
+  );
+
+  // A virtualised list grows as it renders, so one scroll may not reach the end.
+  function scrollToAdded(_contentWidth: number, contentHeight: number): void {
+    if (addedId !== null) {
+      listRef.current?.scrollToOffset({
+        offset: contentHeight,
+        animated: false,
+      });
+    }
+  }
+
+  return (
+    <ReorderableList
+      ref={listRef}
+      data={orderedIds}
+      keyExtractor={counterId => counterId}
+      renderItem={({ item, index }) => (
+        <CounterListItem
+          counterId={item}
+          index={index}
+          isLast={index === orderedIds.length - 1}
+          isAdded={item === addedId}
+          isReordering={isReordering}
+          onMove={moveCounter}
+        />
+      )}
+      panGesture={panGesture}
+      shouldUpdateActiveItem
+      cellAnimations={CELL_ANIMATIONS}
+      itemLayoutAnimation={LAYOUT_ANIMATION}
+      onDragEnd={handleDragEnd}
+      onReorder={({ from, to }) => moveCounter(from, to)}
+      onContentSizeChange={scrollToAdded}
+      onEndReached={onAddedShown}
+      onEndReachedThreshold={0.1}
+      windowSize={RENDER_WINDOW_SIZE}
+      // A list that fits the screen must not take a sliding tap for a scroll.
+      alwaysBounceVertical={false}
+      contentContainerStyle={{
+        paddingTop: SPACING.small,
+        paddingBottom: bottomPadding,
+      }}
+    />
+  );
+}
