@@ -1,1 +1,67 @@
-export const editor = {};
+export const editor = {
+  createTitle: 'New counter',
+  editTitle: 'Edit counter',
+  previewName: 'Your counter',
+  /** `amount` includes the counter's unit. */
+  stepCaption: '{{amount}} a tap',
+  name: 'Name',
+  namePlaceholder: 'What are you counting?',
+  color: 'Colour',
+  colors: {
+    blue: 'Blue',
+    teal: 'Teal',
+    green: 'Green',
+    lime: 'Lime',
+    amber: 'Amber',
+    coral: 'Coral',
+    pink: 'Pink',
+    violet: 'Violet',
+    indigo: 'Indigo',
+    slate: 'Slate',
+  },
+  importedColor: 'Imported colour',
+  startValue: 'Start value',
+  /** `step` and `unit` label narrow fields: about 10 characters fit. */
+  step: 'Step',
+  unit: 'Unit',
+  startValueHint:
+    'The start value is where a reset goes. Changing it keeps the current value.',
+  goal: {
+    title: 'Goal',
+    kind: 'Kind of goal',
+    kinds: { none: 'No goal', atLeast: 'At least', atMost: 'At most' },
+    hints: {
+      none: 'The streak grows each day that you count up.',
+      atLeast: 'The streak grows each time you reach the goal.',
+      atMost: 'The streak grows as long as you stay within the limit.',
+    },
+    amount: 'Amount',
+    period: 'Goal period',
+    periods: { day: 'A day', week: 'A week', month: 'A month' },
+  },
+  startOver: {
+    title: 'Start over',
+    periods: { none: 'Never', day: 'Daily', week: 'Weekly', month: 'Monthly' },
+    summaries: {
+      day: 'Starts over daily',
+      week: 'Starts over weekly',
+      month: 'Starts over monthly',
+    },
+    hints: {
+      none: 'The value keeps adding up.',
+      day: 'Each day begins at the start value. Your history is kept.',
+      week: 'Each week begins at the start value. Your history is kept.',
+      month: 'Each month begins at the start value. Your history is kept.',
+    },
+  },
+  bounds: {
+    title: 'Minimum, maximum and lock',
+    min: 'Minimum',
+    max: 'Maximum',
+    minSummary: 'Minimum {{amount}}',
+    maxSummary: 'Maximum {{amount}}',
+    hint: 'With no minimum, the counter can go below 0.',
+    lock: 'Lock',
+    lockHint: 'Prevents changes by accident',
+  },
+};

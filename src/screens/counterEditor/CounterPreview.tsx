@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { CardFrame } from '../../components/counterCard/CardFrame';
+import { CardHeadline } from '../../components/counterCard/CardHeadline';
+import { CardStepButtons } from '../../components/counterCard/CardStepButtons';
+import type { CounterFields } from '../../domain/counter';
+import { useFormatter } from '../../i18n/LocaleProvider';
+
+interface Props {
+  fields: CounterFields;
+  value: number;
+}
+
+/** The card that `fields` would give. It repeats the form, so screen readers skip it. */
+export function CounterPreview({ fields, value }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { formatAmountWithUnit } = useFormatter();
+  const name = fields.name || t('editor.previewName');
+
+  return (
+    <View aria-hidden testID="counter-preview">
+      <CardFrame
+        color={fields.color}
+        controls={<CardStepButtons counter={fields} value={value} />}
+      >
+        <CardHeadline counter={{ ...fields, name }} value={value} />
+        <AppText variant="caption" color="textMuted">
+          {t('editor.stepCaption', {
+            amount: formatAmountWithUnit(fields.step, fields.suffix),
+          })}
+        </AppText>
+      </CardFrame>
+    </View>
+  );
+}

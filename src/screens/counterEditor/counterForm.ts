@@ -1,0 +1,110 @@
+import { shallow } from 'zustand/vanilla/shallow';
+import { getDisplayedValue } from '../../domain/autoReset';
+import { clampToBounds } from '../../domain/bounds';
+import type { Counter, CounterFields } from '../../domain/counter';
+import {
+  type CounterFieldErrors,
+  validateCounterFields,
+} from '../../domain/counterSchema';
+import type { Goal } from '../../domain/goal';
+import { parseAmount } from '../../domain/parseAmount';
+import type { Calendar, Period } from '../../domain/period';
+
+type AmountFieldName = 'startValue' | 'step' | 'goal' | 'min' | 'max';
+
+export type TextFieldName = 'name' | 'suffix' | AmountFieldName;
+
+/** `CounterFields` with each amount as typed. `goal` is the goal's amount. */
+export interface CounterFormValues
+  extends
+    Omit<CounterFields, AmountFieldName>,
+    Record<AmountFieldName, string> {
+  goalKind: Goal['kind'] | 'none';
+  goalPeriod: Period;
+}
+
+export interface FormContext extends Calendar {
+  localeTag: string;
+  /** Undefined for a new counter. */
+  counter: Counter | undefined;
+}
+
+export interface ParsedCounterForm {
+  /** An amount that does not parse has a neutral stand-in here, and an error. */
+  fields: CounterFields;
+  /** The value that the counter would show with `fields`. */
+  displayedValue: number;
+  errors: CounterFieldErrors;
+}
+
+export function createFormValues(
+  fields: CounterFields,
+  formatAmountInput: (amount: number) => string,
+): CounterFormValues {
+  const { min, max, goal } = fields;
+  return {
+    ...fields,
+    startValue: formatAmountInput(fields.startValue),
+    step: formatAmountInput(fields.step),
+    min: min === null ? '' : formatAmountInput(min),
+    max: max === null ? '' : formatAmountInput(max),
+    goal: goal === null ? '' : formatAmountInput(goal.amount),
+    goalKind: goal?.kind ?? 'none',
+    goalPeriod: goal?.period ?? 'day',
+  };
+}
+
+export function parseCounterForm(
+  values: CounterFormValues,
+  { localeTag, counter, ...calendar }: FormContext,
+): ParsedCounterForm {
+  const parseErrors: CounterFieldErrors = {};
+
+  function parseField(fieldName: AmountFieldName): number | null {
+    const { amount, error } = parseAmount(values[fieldName], localeTag);
+    if (error) {
+      parseErrors[fieldName] = error;
+    }
+    return amount ?? null;
+  }
+
+  const { goalKind: kind, goalPeriod: period } = values;
+  const min = values.min.trim() === '' ? null : parseField('min');
+  const max = values.max.trim() === '' ? null : parseField('max');
+  const fields: CounterFields = {
+    name: values.name.trim(),
+    color: values.color,
+    startValue: parseField('startValue') ?? clampToBounds(0, { min, max }),
+    step: parseField('step') ?? 1,
+    suffix: values.suffix.trim(),
+    min,
+    max,
+    locked: values.locked,
+    categoryId: values.categoryId,
+    autoResetPeriod: values.autoResetPeriod,
+    goal:
+      kind === 'none'
+        ? null
+        : { kind, amount: parseField('goal') ?? 1, period },
+  };
+  const currentValue = counter
+    ? getDisplayedValue({ ...counter, ...fields }, calendar)
+    : null;
+  return {
+    fields,
+    displayedValue: currentValue ?? fields.startValue,
+    errors: { ...validateCounterFields(fields, currentValue), ...parseErrors },
+  };
+}
+
+export function getChangedFields(
+  initialFields: CounterFields,
+  fields: CounterFields,
+): Partial<CounterFields> {
+  return Object.fromEntries(
+    Object.entries(fields).filter(
+      ([fieldName, value]) =>
+        !shallow(value, initialFields[fieldName as keyof CounterFields]),
+    ),
+  );
+}
