@@ -40,6 +40,9 @@ async function getPermission(): Promise<NotificationPermission> {
 }
 
 async function requestPermission(): Promise<'granted' | 'denied'> {
+  if ((await getPermission()) === 'granted') {
+    return 'granted';
+  }
   // The request can reject although the user answered, so the settings decide.
   await notifee
     .requestPermission({ badge: false, carPlay: false })

@@ -59,7 +59,8 @@ async function activateReminder(
     return 'permissionDenied';
   }
   if (store.getState().scheduleResults.get(reminderId)?.status === 'failed') {
-    await disableReminder(store, reminderId);
+    // The reminder is already stored, so a rejection would make a retry duplicate it.
+    await disableReminder(store, reminderId).catch(store.services.logError);
     return 'scheduleFailed';
   }
   return 'enabled';

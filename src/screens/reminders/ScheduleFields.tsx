@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DateTimeRow } from '../../components/DateTimeRow';
+import { RowGroup } from '../../components/RowGroup';
+import { getEarlierDay, type LocalDay } from '../../domain/localDay';
+import type { ReminderDraft } from '../../domain/reminderDraft';
+import { useServices } from '../../hooks/useStateStore';
+import { IntervalStepper } from './IntervalStepper';
+import { useDayText } from './useDayText';
+import { WeekdayPicker } from './WeekdayPicker';
+
+interface Props {
+  draft: ReminderDraft;
+  today: LocalDay;
+  weekdaysError?: string;
+  onEdit: (edits: Partial<ReminderDraft>) => void;
+}
+
+/** The controls that `draft.kind` needs beside the time. */
+export function ScheduleFields({
+  draft,
+  today,
+  weekdaysError,
+  onEdit,
+}: Props): ReactElement | null {
+  const { t } = useTranslation();
+  const { DateTimePicker } = useServices();
+  const formatDay = useDayText('medium');
+
+  if (draft.kind === 'daily') {
+    return null;
+  }
+  if (draft.kind === 'weekly') {
+    return (
+      <WeekdayPicker
+        selectedWeekdays={draft.weekdays}
+        error={weekdaysError}
+        onChange={weekdays => onEdit({ weekdays })}
+      />
+    );
+  }
+  const isCustom = draft.kind === 'custom';
+  return (
+    <RowGroup>
+      {isCustom && (
+        <IntervalStepper
+          intervalDays={draft.intervalDays}
+          onChange={intervalDays => onEdit({ intervalDays })}
+        />
+      )}
+      <DateTimeRow
+        Picker={DateTimePicker}
+        mode="date"
+        label={t(
+          isCustom ? 'reminders.editor.startDate' : 'reminders.editor.date',
+        )}
+        value={draft.date}
+        valueText={formatDay(draft.date)}
+        // The picker cannot show a `value` before `minimumDay`.
+        minimumDay={isCustom ? undefined : getEarlierDay(today, draft.date)}
+        onChange={date => onEdit({ date })}
+      />
+    </RowGroup>
+  );
+}
