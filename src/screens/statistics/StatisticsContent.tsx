@@ -1,0 +1,67 @@
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { ErrorView } from '../../components/ErrorView';
+import { IconTile } from '../../components/IconTile';
+import { LoadingView } from '../../components/LoadingView';
+import type { CounterSummary } from '../../domain/counterSummary';
+import type { StatisticsRange } from '../../domain/statistics/statisticsPeriod';
+import { useStatistics } from '../../hooks/useStatistics';
+import { useCounterScheme } from '../../theme/ThemeProvider';
+import { HistoryList } from './HistoryList';
+import { StatisticsPanels } from './StatisticsPanels';
+
+interface Props {
+  summary: CounterSummary;
+  /** Constant while mounted, so that one range's numbers never show under another's tab. */
+  range: StatisticsRange;
+  onShowAllTime: () => void;
+}
+
+export function StatisticsContent({
+  summary,
+  range,
+  onShowAllTime,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const { counter } = summary;
+  const scheme = useCounterScheme(counter.color);
+  const {
+    result: statistics,
+    hasFailed,
+    retry,
+  } = useStatistics(summary, range);
+
+  if (statistics === null) {
+    return hasFailed ? <ErrorView onRetry={retry} /> : <LoadingView />;
+  }
+  const header = statistics.hasActivity ? (
+    <StatisticsPanels counter={counter} statistics={statistics} range={range} />
+  ) : (
+    <EmptyState
+      illustration={
+        <IconTile
+          icon={ChartColumn}
+          size={80}
+          color={scheme.onTint}
+          backgroundColor={scheme.tint}
+        />
+      }
+      title={t('statistics.empty.title')}
+      message={t('statistics.empty.message')}
+    >
+      {range !== 'allTime' && counter.lastEventDay !== null && (
+        <Button
+          variant="secondary"
+          label={t('statistics.empty.showAllTime')}
+          onPress={onShowAllTime}
+        />
+      )}
+    </EmptyState>
+  );
+  return (
+    <HistoryList summary={summary} statistics={statistics} header={header} />
+  );
+}

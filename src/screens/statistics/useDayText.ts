@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import {
+  countDaysBetween,
+  type DayRange,
+  type LocalDay,
+} from '../../domain/localDay';
+import { useAppState } from '../../hooks/useStateStore';
+import { useFormatter } from '../../i18n/LocaleProvider';
+
+/** A day further from today than this is shown with its year. */
+const MAX_DAYS_WITHOUT_YEAR = 183;
+
+interface DayText {
+  /** `Today`, `Yesterday`, `Wed 6 Jan` or `Tue, 3 Feb 2026`. */
+  describeDay: (day: LocalDay) => string;
+  /** `6 Jan`. All days of one `range` have a year, or none has. */
+  describeDayInRange: (day: LocalDay, range: DayRange) => string;
+  /** `10 Dec – 8 Jan`. */
+  describeRange: (range: DayRange) => string;
+}
+
+export function useDayText(): DayText {
+  const { t } = useTranslation();
+  const { formatDay } = useFormatter();
+  const today = useAppState(state => state.today);
+
+  function isRecent(day: LocalDay): boolean {
+    return Math.abs(countDaysBetween(day, today)) <= MAX_DAYS_WITHOUT_YEAR;
+  }
+
+  function describeDay(day: LocalDay): string {
+    switch (countDaysBetween(day, today)) {
+      case 0:
+        return t('common.today');
+      case 1:
+        return t('common.yesterday');
+      default:
+        return formatDay(day, isRecent(day) ? 'medium' : 'mediumWithYear');
+    }
+  }
+
+  function describeDayInRange(day: LocalDay, range: DayRange): string {
+    return formatDay(day, isRecent(range.firstDay) ? 'short' : 'shortWithYear');
+  }
+
+  function describeRange(range: DayRange): string {
+    const firstDay = describeDayInRange(range.firstDay, range);
+    const lastDay = describeDayInRange(range.lastDay, range);
+    return firstDay === lastDay
+      ? firstDay
+      : t('statistics.dayRange', { firstDay, lastDay });
+  }
+
+  return { describeDay, describeDayInRange, describeRange };
+}
