@@ -14,9 +14,9 @@ import {
   type FakeDevice,
   type FakeDeviceState,
 } from './fakeDevice';
-import { createFakeFileSystem } from './fakeFileSystem';
+import { createFakeFileSystem, type FakeFileSystem } from './fakeFileSystem';
 import { createFakeHaptics, type FakeHaptics } from './fakeHaptics';
-import { createFakeNotifier } from './fakeNotifier';
+import { createFakeNotifier, type FakeNotifier } from './fakeNotifier';
 import type { InstrumentedDatabase } from './instrumentedDatabase';
 import { openMemoryDatabase } from './memoryDatabase';
 
@@ -30,9 +30,9 @@ export interface TestServices extends Services {
   clock: FakeClock;
   device: FakeDevice;
   haptics: FakeHaptics;
-  notifier: ReturnType<typeof createFakeNotifier>;
+  notifier: FakeNotifier;
   billing: FakeBilling;
-  fileSystem: ReturnType<typeof createFakeFileSystem>;
+  fileSystem: FakeFileSystem;
   /** The arguments of `logError`, oldest first. */
   loggedErrors: unknown[];
 }

@@ -1,14 +1,17 @@
 import { useReducer, type ReactElement } from 'react';
 import { createPortal } from 'react-dom';
-import type { DevAction } from '../DevAction';
-import { PREVIEW_ACTIONS, type PreviewContext } from './previewActions';
+import {
+  PREVIEW_ACTIONS,
+  type PreviewAction,
+  type PreviewContext,
+} from './previewActions';
 
 interface Props {
   context: PreviewContext;
 }
 
 const ACTIONS_BY_GROUP = Map.groupBy(
-  Object.values<DevAction<PreviewContext>>(PREVIEW_ACTIONS),
+  Object.values<PreviewAction>(PREVIEW_ACTIONS),
   action => action.group,
 );
 
@@ -20,7 +23,7 @@ function showPopover(element: HTMLElement | null): void {
 export function DevPanel({ context }: Props): ReactElement {
   const [, rerender] = useReducer((renderCount: number) => renderCount + 1, 0);
 
-  async function runAction(action: DevAction<PreviewContext>): Promise<void> {
+  async function runAction(action: PreviewAction): Promise<void> {
     await action.run(context);
     rerender();
   }

@@ -1,3 +1,4 @@
+import { COUNTER_COLORS } from '../../src/domain/counterColors';
 import {
   buildDays,
   getSeededInteger,
@@ -53,7 +54,7 @@ export const DEMO_DATA: SampleData = {
     {
       fields: {
         name: 'Water',
-        color: '#55A8FF',
+        color: COUNTER_COLORS.blue,
         suffix: 'glasses',
         min: 0,
         autoResetPeriod: 'day',
@@ -66,19 +67,34 @@ export const DEMO_DATA: SampleData = {
       reminders: [{ kind: 'weekly', time: '09:00', weekdays: [1, 3, 5] }],
     },
     {
-      fields: { name: 'Push-ups', color: '#FF8066', suffix: 'reps', step: 10 },
+      fields: {
+        name: 'Push-ups',
+        color: COUNTER_COLORS.coral,
+        suffix: 'reps',
+        step: 10,
+      },
       categoryName: 'Fitness',
       days: buildDays(YEAR_DAY_COUNT, daysAgo =>
         repeatDelta(10, getPushUpSetCount(daysAgo)),
       ),
     },
     {
-      fields: { name: 'Running', color: '#3FCB85', suffix: 'km', step: 0.5 },
+      fields: {
+        name: 'Running',
+        color: COUNTER_COLORS.green,
+        suffix: 'km',
+        step: 0.5,
+      },
       categoryName: 'Fitness',
       days: buildDays(YEAR_DAY_COUNT, getRunDistances),
     },
     {
-      fields: { name: 'Scarf', color: '#AE94FF', suffix: 'rows', locked: true },
+      fields: {
+        name: 'Scarf',
+        color: COUNTER_COLORS.violet,
+        suffix: 'rows',
+        locked: true,
+      },
       categoryName: 'Hobbies',
       days: [
         { daysAgo: 27, deltas: repeatDelta(1, 18) },

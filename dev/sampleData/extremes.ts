@@ -1,3 +1,4 @@
+import { COUNTER_COLORS } from '../../src/domain/counterColors';
 import {
   buildDays,
   getSeededInteger,
@@ -14,7 +15,7 @@ export const EXTREMES_DATA: SampleData = {
     {
       fields: {
         name: 'Wholemeal flour shipped to both bakeries',
-        color: '#F7B936',
+        color: COUNTER_COLORS.amber,
         suffix: 'kg',
         step: 1234.56,
       },
@@ -39,28 +40,33 @@ export const EXTREMES_DATA: SampleData = {
       ],
     },
     {
-      fields: { name: 'Balance', color: '#FF7DB5', suffix: '€', step: 12.5 },
+      fields: {
+        name: 'Balance',
+        color: COUNTER_COLORS.pink,
+        suffix: '€',
+        step: 12.5,
+      },
       days: buildDays(60, daysAgo => [
         12.5,
         getSeededInteger(daysAgo, 1, 8) * -6.25,
       ]),
     },
     {
-      fields: { name: 'Steps', color: '#3FCB85', step: 1000 },
+      fields: { name: 'Steps', color: COUNTER_COLORS.green, step: 1000 },
       days: buildDays(1000, daysAgo => [daysAgo % 2 === 0 ? 24_000 : 36_000]),
     },
     {
-      fields: { name: 'Single event', color: '#2CC7D2' },
+      fields: { name: 'Single event', color: COUNTER_COLORS.teal },
       days: [{ daysAgo: 0, deltas: [1] }],
     },
     {
-      fields: { name: 'Zeros', color: '#9AA8BC' },
+      fields: { name: 'Zeros', color: COUNTER_COLORS.slate },
       days: buildDays(10, () => [0]),
     },
     {
       fields: {
         name: 'Coffee',
-        color: '#FF8066',
+        color: COUNTER_COLORS.coral,
         suffix: 'cups',
         autoResetPeriod: 'day',
         goal: { kind: 'atMost', amount: 3, period: 'day' },
@@ -73,7 +79,7 @@ export const EXTREMES_DATA: SampleData = {
     {
       fields: {
         name: 'Gym',
-        color: '#8598FF',
+        color: COUNTER_COLORS.indigo,
         suffix: 'visits',
         autoResetPeriod: 'week',
         goal: { kind: 'atLeast', amount: 3, period: 'week' },
@@ -82,7 +88,7 @@ export const EXTREMES_DATA: SampleData = {
       days: buildDays(70, daysAgo => repeatDelta(1, daysAgo % 2)),
     },
     {
-      fields: { name: 'Books', color: '#A3D137', archived: true },
+      fields: { name: 'Books', color: COUNTER_COLORS.lime, archived: true },
       days: [
         { daysAgo: 500, deltas: [11] },
         { daysAgo: 380, deltas: [13] },
