@@ -12,6 +12,7 @@ import { useAppState, useStateStore } from '../../hooks/useStateStore';
 import type { ScreenProps } from '../../navigation/routes';
 import { createCounter, editCounter } from '../../state/counters';
 import { selectActiveSummaries } from '../../state/selectors';
+import { SPACING } from '../../theme/tokens';
 import { CategoryPicker } from '../categories/CategoryPicker';
 import { BoundsSection } from './BoundsSection';
 import { ColorPicker } from './ColorPicker';
