@@ -48,6 +48,13 @@ export function buildCounter(overrides: Partial<Counter> = {}): Counter {
   };
 }
 
+/** Named "Counter 1", "Counter 2" and so on. */
+export function buildCounters(counterCount: number): Counter[] {
+  return Array.from({ length: counterCount }, (_, index) =>
+    buildCounter({ name: `Counter ${index + 1}`, sortOrder: index }),
+  );
+}
+
 export function buildEvent(
   overrides: Partial<CountEvent> & Pick<CountEvent, 'counterId'>,
 ): CountEvent {

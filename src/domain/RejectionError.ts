@@ -6,6 +6,7 @@ export type RejectionReason =
   | 'belowMin'
   | 'aboveMax'
   | 'futureEntry'
+  | 'pastReminder'
   | 'nothingToUndo'
   | 'counterNotFound'
   | 'counterLimit'

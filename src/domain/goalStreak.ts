@@ -1,7 +1,7 @@
 import { roundAmount } from './amount';
-import { getDailyNet, type DailyTotal } from './dailyTotal';
+import { filterTotals, getDailyNet, type DailyTotal } from './dailyTotal';
 import { isGoalMet, type Goal, type GoalProgress } from './goal';
-import type { LocalDay } from './localDay';
+import { addDays, type LocalDay } from './localDay';
 import { getPeriodIndex, getPeriodStart, type Calendar } from './period';
 
 export interface StreakLengths {
@@ -56,7 +56,7 @@ export function canAdvanceGoalStreak(
 
 /**
  * Evaluates the periods that completed since `streak.openPeriodStart`.
- * `totals` is ascending and starts on or after that day.
+ * `totals` is ascending and covers them.
  */
 export function advanceGoalStreak(
   streak: GoalStreak,
@@ -65,13 +65,18 @@ export function advanceGoalStreak(
   { today, firstWeekday }: Calendar,
 ): GoalStreak {
   const openPeriodStart = getPeriodStart(today, goal.period, firstWeekday);
+  if (streak.openPeriodStart >= openPeriodStart) {
+    return streak;
+  }
   const getIndex = (day: LocalDay): number =>
     getPeriodIndex(day, goal.period, firstWeekday);
 
+  const completedTotals = filterTotals(totals, {
+    firstDay: streak.openPeriodStart,
+    lastDay: addDays(openPeriodStart, -1),
+  });
   const netByPeriodIndex = new Map<number, number>();
-  for (const total of totals.filter(
-    ({ localDay }) => localDay < openPeriodStart,
-  )) {
+  for (const total of completedTotals) {
     const index = getIndex(total.localDay);
     netByPeriodIndex.set(
       index,

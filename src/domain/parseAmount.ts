@@ -7,7 +7,7 @@ export type ParsedAmount =
 
 const DIRECTION_MARKS = /[\u061c\u200e\u200f]/g;
 const MINUS_SIGNS = /[\u2212\u2013]/g;
-const ARABIC_DECIMAL_SEPARATOR = '\u066b';
+const DECIMAL_COMMAS = /[,\u066b]/;
 
 /** Arabic and Persian keypads type these whatever digits the locale formats with. */
 const KEYPAD_DIGITS = '٠١٢٣٤٥٦٧٨٩۰۱۲۳۴۵۶۷۸۹';
@@ -17,7 +17,7 @@ const UNAMBIGUOUS_GROUP_SEPARATORS = /[\s'\u2019\u066c]/g;
 
 /** Groups of 3 digits, or of 2 before the last as in India, separated by spaces. */
 const GROUPED_NUMBER =
-  /^[+-]?[1-9]\d{0,2}(( \d{3})*|( \d{2})*) \d{3}([.,]\d*)?$/;
+  /^[+-]?[1-9]\d{0,2}(( \d{3})*|( \d{2})*) \d{3}([.,\u066b]\d*)?$/;
 const PLAIN_NUMBER = /^[+-]?(\d+\.?\d*|\.\d+)$/;
 
 function convertToAsciiDigits(
@@ -63,10 +63,10 @@ export function parseAmount(text: string, localeTag: string): ParsedAmount {
     return { error: 'amountRequired' };
   }
 
-  const numberText = removeGrouping(
-    asciiText.replace(ARABIC_DECIMAL_SEPARATOR, '.'),
-    numberFormat,
-  ).replace(',', '.');
+  const numberText = removeGrouping(asciiText, numberFormat).replace(
+    DECIMAL_COMMAS,
+    '.',
+  );
   if (!PLAIN_NUMBER.test(numberText)) {
     return { error: 'notANumber' };
   }

@@ -58,14 +58,6 @@ export function rebuildStreak(
     : rebuilt;
 }
 
-/** Whether `lastActiveDate` was recorded on a wrong clock. */
-export function isStreakMisdated(streak: Streak, today: LocalDay): boolean {
-  return (
-    streak.lastActiveDate !== null &&
-    streak.lastActiveDate > getLatestValidDay(today)
-  );
-}
-
 /** 0 once `lastActiveDate` is older than yesterday. */
 export function getDisplayedStreak(streak: Streak, today: LocalDay): number {
   const hasLapsed =

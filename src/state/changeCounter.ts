@@ -9,10 +9,8 @@ import {
   saveCounter,
   saveTally,
 } from '../storage/counterRepository';
-import {
-  readCounterSummary,
-  repairMisdatedStreak,
-} from '../storage/counterSummaries';
+import { readCounterSummary } from '../storage/counterSummaries';
+import { repairMisdatedStreak } from '../storage/repairMisdatedStreak';
 import { loadState } from './loadState';
 import type { StateStore } from './StateStore';
 import { getTimeContext } from './timeContext';

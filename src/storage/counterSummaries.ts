@@ -3,41 +3,18 @@ import {
   summarizeCounter,
   type CounterSummary,
 } from '../domain/counterSummary';
-import type { DailyTotal } from '../domain/dailyTotal';
+import { getFirstCountingDay, type DailyTotal } from '../domain/dailyTotal';
 import {
   advanceGoalStreak,
   canAdvanceGoalStreak,
   createGoalStreak,
 } from '../domain/goalStreak';
-import { ALL_DAYS, getEarlierDay, type LocalDay } from '../domain/localDay';
+import { ALL_DAYS, type LocalDay } from '../domain/localDay';
 import type { Calendar } from '../domain/period';
-import { isStreakMisdated, rebuildStreak } from '../domain/streak';
 import type { Database } from '../services/Database';
 import { readCounters } from './counterRepository';
-import {
-  readActiveDays,
-  readDailyTotals,
-  readDailyTotalsSince,
-} from './dailyTotalRepository';
-
-/** Rebuilds a streak that a wrong clock moved into the future. It writes nothing. */
-export async function repairMisdatedStreak(
-  database: Database,
-  counter: Counter,
-  today: LocalDay,
-): Promise<Counter> {
-  if (!isStreakMisdated(counter, today)) {
-    return counter;
-  }
-  const activeDays = await readActiveDays(database, counter.id, {
-    ...ALL_DAYS,
-    lastDay: today,
-  });
-  return {
-    ...counter,
-    ...rebuildStreak(counter, activeDays, activeDays, today),
-  };
-}
+import { readDailyTotals, readDailyTotalsSince } from './dailyTotalRepository';
+import { repairMisdatedStreak } from './repairMisdatedStreak';
 
 /** The first day whose total the counter's summary depends on. */
 function getFirstRecentDay(counter: Counter, today: LocalDay): LocalDay {
@@ -62,10 +39,7 @@ async function buildSummary(
     !canAdvanceGoalStreak(goalStreak, goal, calendar)
   ) {
     totals = await readDailyTotals(database, counter.id, ALL_DAYS);
-    const firstDay = getEarlierDay(
-      createdDay,
-      totals[0]?.localDay ?? createdDay,
-    );
+    const firstDay = getFirstCountingDay(createdDay, totals);
     goalStreak = createGoalStreak(goal, firstDay, calendar);
   }
   goalStreak = advanceGoalStreak(goalStreak, goal, totals, calendar);

@@ -1,8 +1,8 @@
 import { getAutoResetRange } from '../domain/autoReset';
 import type { Counter } from '../domain/counter';
-import type { CountEvent } from '../domain/countEvent';
-import type { DayRange } from '../domain/localDay';
-import { getEventTime, type TimeContext } from '../domain/timeContext';
+import { getNextSortKey, type CountEvent } from '../domain/countEvent';
+import { addDays, type DayRange } from '../domain/localDay';
+import type { TimeContext } from '../domain/timeContext';
 import { createUserEvent } from '../domain/userEvent';
 import { computeDeltaChange } from '../domain/valueChange';
 import type { Database } from '../services/Database';
@@ -21,15 +21,33 @@ export interface PastEntry {
   timestamp: number;
 }
 
-/** The reset that must precede an entry at `timestamp` if it is the first of `period`. */
-async function buildMissingReset(
+/**
+ * `timestamp`, or just before the next period's reset if that is earlier, as
+ * it can be when the reset was logged in another time zone.
+ */
+async function limitSortKey(
   database: Database,
   counter: Counter,
   period: DayRange,
   timestamp: number,
+): Promise<number> {
+  const nextReset = await findPeriodReset(
+    database,
+    counter,
+    addDays(period.lastDay, 1),
+  );
+  return nextReset ? Math.min(timestamp, nextReset.sortKey - 1) : timestamp;
+}
+
+/** The reset that must precede an entry at `sortKey` if it is the first of `period`. */
+async function buildMissingReset(
+  database: Database,
+  counter: Counter,
+  period: DayRange,
+  sortKey: number,
   context: TimeContext,
 ): Promise<CountEvent | null> {
-  const position = { sortKey: timestamp, id: '' };
+  const position = { sortKey, id: '' };
   const totals = await readDailyTotals(database, counter.id, period);
   const [nextEvent] = await readEventsAfter(database, counter.id, position, 1);
   // A next event that is no reset dates from before the counter started over.
@@ -53,7 +71,41 @@ async function buildMissingReset(
   );
 }
 
-/** Logs `entry` at its own time. The caller holds a transaction and saves the returned counter. */
+/** Sorts `event` between the resets of its start-over period and of the next one. */
+async function positionEvent(
+  database: Database,
+  counter: Counter,
+  event: CountEvent,
+  context: TimeContext,
+): Promise<{ event: CountEvent; newReset: CountEvent | null }> {
+  const period = getAutoResetRange(
+    counter,
+    event.localDay,
+    context.firstWeekday,
+  );
+  if (period === null) {
+    return { event, newReset: null };
+  }
+  const limitedSortKey = await limitSortKey(
+    database,
+    counter,
+    period,
+    event.timestamp,
+  );
+  const newReset = await buildMissingReset(
+    database,
+    counter,
+    period,
+    limitedSortKey,
+    context,
+  );
+  const reset =
+    newReset ?? (await findPeriodReset(database, counter, period.firstDay));
+  const sortKey = getNextSortKey(reset?.sortKey ?? null, limitedSortKey);
+  return { event: { ...event, sortKey }, newReset };
+}
+
+/** Logs an entry at its own time. The caller holds a transaction and saves the returned counter. */
 export async function insertPastEvent(
   database: Database,
   counter: Counter,
@@ -61,33 +113,28 @@ export async function insertPastEvent(
   context: TimeContext,
   onProgress?: ProgressHandler,
 ): Promise<Counter> {
-  const { localDay } = getEventTime(timestamp, context);
-  const period = getAutoResetRange(counter, localDay, context.firstWeekday);
-  const storedReset =
-    period && (await findPeriodReset(database, counter, period.firstDay));
-  const newReset =
-    period &&
-    (await buildMissingReset(database, counter, period, timestamp, context));
-
-  const event = createUserEvent(
-    {
-      counterId: counter.id,
-      // The replay computes the real `valueAfter`.
-      change: computeDeltaChange(0, amount),
-      timestamp,
-      previousSortKey: (storedReset ?? newReset)?.sortKey ?? null,
-    },
+  // The replay computes the real `valueAfter`.
+  const change = computeDeltaChange(0, amount);
+  const draftEvent = createUserEvent(
+    { counterId: counter.id, change, timestamp, previousSortKey: null },
     context,
   );
+  const { event, newReset } = await positionEvent(
+    database,
+    counter,
+    draftEvent,
+    context,
+  );
+  const firstEvent = newReset ?? event;
   return replayEvents(
     database,
     counter,
     {
       writeEvents: () =>
         insertEvents(database, newReset ? [newReset, event] : [event]),
-      firstSortKey: (newReset ?? event).sortKey,
+      firstSortKey: firstEvent.sortKey,
       lastSortKey: event.sortKey,
-      days: { firstDay: (newReset ?? event).localDay, lastDay: localDay },
+      days: { firstDay: firstEvent.localDay, lastDay: event.localDay },
       onProgress,
     },
     context.today,

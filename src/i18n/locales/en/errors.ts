@@ -7,6 +7,7 @@ export const errors = {
     belowMin: 'That would go below the minimum of {{bound}}',
     aboveMax: 'That would go above the maximum of {{bound}}',
     futureEntry: 'That time is still in the future',
+    pastReminder: 'That time has already passed',
     nothingToUndo: 'Nothing to undo today',
     counterNotFound: 'This counter has been deleted',
   },
