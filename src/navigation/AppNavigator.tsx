@@ -5,6 +5,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
+import { DialogProvider } from '../components/DialogProvider';
 import { useServices } from '../hooks/useStateStore';
 import { AddEntryScreen } from '../screens/addEntry/AddEntryScreen';
 import { ArchiveScreen } from '../screens/archive/ArchiveScreen';
@@ -46,28 +47,33 @@ export function AppNavigator(): ReactElement {
       direction={direction}
       onReady={() => setIsReady(true)}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
-        <Stack.Screen name="Home" component={HomeScreen} />
-        <Stack.Screen name="CounterEditor" component={CounterEditorScreen} />
-        <Stack.Screen name="CounterDetail" component={CounterDetailScreen} />
-        <Stack.Screen name="AddEntry" component={AddEntryScreen} />
-        <Stack.Screen
-          name="FullScreenCounter"
-          component={FullScreenCounterScreen}
-          // A tap that slides must not leave the screen.
-          options={{ animation: 'fade', gestureEnabled: false }}
-        />
-        <Stack.Screen name="ReminderEditor" component={ReminderEditorScreen} />
-        <Stack.Screen name="Statistics" component={StatisticsScreen} />
-        <Stack.Screen name="Settings" component={SettingsScreen} />
-        <Stack.Screen name="Language" component={LanguageScreen} />
-        <Stack.Screen name="About" component={AboutScreen} />
-        <Stack.Screen name="Categories" component={CategoriesScreen} />
-        <Stack.Screen name="Archive" component={ArchiveScreen} />
-        <Stack.Screen name="Export" component={ExportScreen} />
-        <Stack.Screen name="Import" component={ImportScreen} />
-        <Stack.Screen name="Paywall" component={PaywallScreen} />
-      </Stack.Navigator>
+      <DialogProvider>
+        <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+          <Stack.Screen name="Home" component={HomeScreen} />
+          <Stack.Screen name="CounterEditor" component={CounterEditorScreen} />
+          <Stack.Screen name="CounterDetail" component={CounterDetailScreen} />
+          <Stack.Screen name="AddEntry" component={AddEntryScreen} />
+          <Stack.Screen
+            name="FullScreenCounter"
+            component={FullScreenCounterScreen}
+            // A tap that slides must not leave the screen.
+            options={{ animation: 'fade', gestureEnabled: false }}
+          />
+          <Stack.Screen
+            name="ReminderEditor"
+            component={ReminderEditorScreen}
+          />
+          <Stack.Screen name="Statistics" component={StatisticsScreen} />
+          <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="Language" component={LanguageScreen} />
+          <Stack.Screen name="About" component={AboutScreen} />
+          <Stack.Screen name="Categories" component={CategoriesScreen} />
+          <Stack.Screen name="Archive" component={ArchiveScreen} />
+          <Stack.Screen name="Export" component={ExportScreen} />
+          <Stack.Screen name="Import" component={ImportScreen} />
+          <Stack.Screen name="Paywall" component={PaywallScreen} />
+        </Stack.Navigator>
+      </DialogProvider>
     </NavigationContainer>
   );
 }

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { DialogProvider } from '../components/DialogProvider';
 import { useAppState, useStateStore } from '../hooks/useStateStore';
 import { FailureScreen } from '../screens/FailureScreen';
 import { HistoryProgressOverlay } from '../screens/HistoryProgressOverlay';
@@ -21,9 +20,9 @@ export function AppRoot(): ReactElement {
     );
   }
   return (
-    <DialogProvider>
+    <>
       <AppNavigator />
       <HistoryProgressOverlay />
-    </DialogProvider>
+    </>
   );
 }

@@ -22,7 +22,11 @@ async function publishStoredState(
   const summaries = await readCounterSummaries(database, calendar);
   const categories = await readCategories(database);
   const reminders = await readReminders(database);
-  const entitlement = await readEntitlement(database);
+  // After launch, memory has the store's latest answer, which may not have been saved.
+  const isLaunch = store.getState().status !== 'ready';
+  const entitlement = isLaunch
+    ? await readEntitlement(database)
+    : store.getState().entitlement;
 
   const hasLocaleChanged = !shallow(locale, store.getState().locale);
   if (hasLocaleChanged) {

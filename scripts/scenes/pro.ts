@@ -1,0 +1,52 @@
+import type { Scene, SceneContext } from '../screenshots/Scene';
+
+async function openPaywall({ t, pressControl }: SceneContext): Promise<void> {
+  await pressControl(t('home.settings'));
+  await pressControl(t('pro.upgrade'));
+}
+
+async function buyPro(context: SceneContext): Promise<void> {
+  await openPaywall(context);
+  await context.pressControl(context.t('pro.buy', { price: '€4.99' }));
+}
+
+async function openArchive({ t, pressControl }: SceneContext): Promise<void> {
+  await pressControl(t('home.settings'));
+  await pressControl(t('settings.archive'));
+}
+
+export const scenes: Scene[] = [
+  { name: 'paywall-price', runSteps: openPaywall },
+  {
+    name: 'paywall-unavailable',
+    options: { actions: ['toggleOffline'] },
+    runSteps: openPaywall,
+  },
+  { name: 'paywall-success', runSteps: buyPro },
+  {
+    name: 'paywall-pending',
+    options: { actions: ['deferPurchase'] },
+    runSteps: buyPro,
+  },
+  {
+    name: 'paywall-cancelled',
+    options: { actions: ['cancelPurchase'] },
+    runSteps: buyPro,
+  },
+  {
+    name: 'paywall-error',
+    options: { actions: ['failPurchase'] },
+    runSteps: buyPro,
+  },
+  {
+    name: 'paywall-counter-limit',
+    options: { scenario: 'extremes' },
+    runSteps: ({ t, pressControl }) => pressControl(t('home.newCounter')),
+  },
+  {
+    name: 'archive-list',
+    options: { scenario: 'extremes', pro: true },
+    runSteps: openArchive,
+  },
+  { name: 'archive-empty', options: { pro: true }, runSteps: openArchive },
+];
