@@ -1,0 +1,158 @@
+import * as v from 'valibot';
+import type { Category } from '../domain/category';
+import type { Counter } from '../domain/counter';
+import { counterFieldsSchema } from '../domain/counterSchema';
+import type { LocalDay } from '../domain/localDay';
+import type { Reminder } from '../domain/reminder';
+import type { TimeContext } from '../domain/timeContext';
+import type { Database } from '../services/Database';
+import { resetToBounds } from '../storage/boundReset';
+import { readCategories, saveCategory } from '../storage/categoryRepository';
+import { readCounters, saveCounter } from '../storage/counterRepository';
+import { mergeStagedEvents } from '../storage/mergeStagedEvents';
+import { forEachWithProgress } from '../storage/progress';
+import { readReminders } from '../storage/reminderRepository';
+import type { ProgressHandler } from '../storage/replayEvents';
+import { readNextSortOrder } from '../storage/sortOrder';
+import type { CounterRecord } from './ImportContent';
+import {
+  clearMissingCategory,
+  importCounter,
+  importReminder,
+} from './importRecords';
+import type { StagedCounter, StagedImport } from './stageFile';
+
+interface EditableRecord {
+  id: string;
+  updatedAt: string;
+}
+
+function indexById<Item extends EditableRecord>(
+  records: Item[],
+): Map<string, Item> {
+  return new Map(records.map(record => [record.id, record]));
+}
+
+/** The local record wins a tie. */
+function isNewer(
+  record: EditableRecord,
+  local: EditableRecord | undefined,
+): boolean {
+  return local === undefined || record.updatedAt > local.updatedAt;
+}
+
+/** Takes what the user edits. The tally, the position and the creation fields stay. */
+function applyEdits(local: Counter, record: CounterRecord): Counter {
+  return {
+    ...local,
+    ...v.parse(counterFieldsSchema, record),
+    archived: record.archived,
+    updatedAt: record.updatedAt,
+    goalStreak: null,
+  };
+}
+
+async function mergeCounter(
+  database: Database,
+  local: Counter,
+  { record, eventCount }: Pick<StagedCounter, 'record' | 'eventCount'>,
+  today: LocalDay,
+  onProgress: ProgressHandler,
+): Promise<void> {
+  const edited = isNewer(record, local) ? applyEdits(local, record) : local;
+  const replayed = await mergeStagedEvents(
+    database,
+    edited,
+    eventCount,
+    today,
+    onProgress,
+  );
+  let counter = replayed ?? edited;
+
+  // This condition is the same on both phones, whichever day each one merges.
+  const isDifferent = replayed !== null || record.updatedAt !== local.updatedAt;
+  if (isDifferent && counter.lastSortKey !== null) {
+    counter = await resetToBounds(database, counter);
+  }
+  await saveCounter(database, {
+    ...counter,
+    longestStreak: Math.max(counter.longestStreak, record.longestStreak),
+  });
+}
+
+/** New counters go last, in the file's order. */
+async function mergeCounters(
+  database: Database,
+  stagedCounters: StagedCounter[],
+  today: LocalDay,
+  onProgress: ProgressHandler,
+): Promise<void> {
+  const localById = indexById(await readCounters(database));
+  const categories = await readCategories(database);
+  await forEachWithProgress(
+    stagedCounters,
+    onProgress,
+    async (staged, onCounterProgress) => {
+      const record = clearMissingCategory(staged.record, categories);
+      const local = localById.get(record.id);
+      if (local) {
+        await mergeCounter(
+          database,
+          local,
+          { ...staged, record },
+          today,
+          onCounterProgress,
+        );
+      } else {
+        const sortOrder = await readNextSortOrder(database, 'counters');
+        await importCounter(
+          database,
+          { ...staged, record: { ...record, sortOrder } },
+          onCounterProgress,
+        );
+      }
+    },
+  );
+}
+
+/** New categories go last, in the file's order. */
+async function mergeCategories(
+  database: Database,
+  categories: Category[],
+): Promise<void> {
+  const localById = indexById(await readCategories(database));
+  const newerCategories = categories
+    .filter(category => isNewer(category, localById.get(category.id)))
+    .sort((left, right) => left.sortOrder - right.sortOrder);
+  for (const category of newerCategories) {
+    const sortOrder =
+      localById.get(category.id)?.sortOrder ??
+      (await readNextSortOrder(database, 'categories'));
+    await saveCategory(database, { ...category, sortOrder });
+  }
+}
+
+async function mergeReminders(
+  database: Database,
+  reminders: Reminder[],
+  context: TimeContext,
+): Promise<void> {
+  const localById = indexById(await readReminders(database));
+  for (const reminder of reminders) {
+    if (isNewer(reminder, localById.get(reminder.id))) {
+      await importReminder(database, reminder, context);
+    }
+  }
+}
+
+/** Unites the file's records with the stored ones. Settings stay. The caller holds a transaction. */
+export async function mergeData(
+  database: Database,
+  { counters, categories, reminders }: StagedImport,
+  context: TimeContext,
+  onProgress: ProgressHandler,
+): Promise<void> {
+  await mergeCategories(database, categories);
+  await mergeCounters(database, counters, context.today, onProgress);
+  await mergeReminders(database, reminders, context);
+}

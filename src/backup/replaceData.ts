@@ -1,0 +1,68 @@
+import type { TimeContext } from '../domain/timeContext';
+import type { Database } from '../services/Database';
+import {
+  deleteCategoryRow,
+  readCategories,
+  saveCategory,
+} from '../storage/categoryRepository';
+import { forEachWithProgress, scaleProgress } from '../storage/progress';
+import { removeCounter } from '../storage/removeCounter';
+import type { ProgressHandler } from '../storage/replayEvents';
+import { saveSettings } from '../storage/settingsRepository';
+import {
+  clearMissingCategory,
+  importCounter,
+  importReminder,
+} from './importRecords';
+import type { StagedImport } from './stageFile';
+import { forEachStoredCounter } from './storedRecords';
+
+/** The share of the progress bar that deleting takes. */
+const DELETION_FRACTION = 0.3;
+
+async function deleteStoredData(
+  database: Database,
+  onProgress: ProgressHandler,
+): Promise<void> {
+  await forEachStoredCounter(
+    database,
+    onProgress,
+    ({ counter }, onCounterProgress) =>
+      removeCounter(database, counter.id, onCounterProgress),
+  );
+  for (const category of await readCategories(database)) {
+    await deleteCategoryRow(database, category.id);
+  }
+}
+
+/** Replaces everything but the entitlement with the file's records. The caller holds a transaction. */
+export async function replaceData(
+  database: Database,
+  { counters, categories, reminders, settings }: StagedImport,
+  context: TimeContext,
+  onProgress: ProgressHandler,
+): Promise<void> {
+  await deleteStoredData(
+    database,
+    scaleProgress(onProgress, 0, DELETION_FRACTION),
+  );
+  for (const category of categories) {
+    await saveCategory(database, category);
+  }
+  await forEachWithProgress(
+    counters,
+    scaleProgress(onProgress, DELETION_FRACTION, 1),
+    ({ record, eventCount }, onCounterProgress) =>
+      importCounter(
+        database,
+        { record: clearMissingCategory(record, categories), eventCount },
+        onCounterProgress,
+      ),
+  );
+  for (const reminder of reminders) {
+    await importReminder(database, reminder, context);
+  }
+  if (settings) {
+    await saveSettings(database, settings);
+  }
+}

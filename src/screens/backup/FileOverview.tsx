@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { StagedImport } from '../../backup/stageFile';
+import { Row } from '../../components/Row';
+import { RowGroup } from '../../components/RowGroup';
+import {
+  getLocalDay,
+  getLocalTime,
+  type DayRange,
+} from '../../domain/localDay';
+import { useServices } from '../../hooks/useStateStore';
+import { useFormatter } from '../../i18n/LocaleProvider';
+import { CountGrid } from './CountGrid';
+import { SourceRow } from './SourceRow';
+
+interface Props {
+  staged: StagedImport;
+}
+
+export function FileOverview({ staged }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { clock } = useServices();
+  const { formatDay, formatTime } = useFormatter();
+  const { exportTimestamp, fileName, days } = staged;
+
+  function formatExportTime(timestamp: number): string {
+    const utcOffset = clock.getUtcOffset(timestamp);
+    return t('backup.summary.exportTime', {
+      day: formatDay(getLocalDay(timestamp, utcOffset), 'shortWithYear'),
+      time: formatTime(getLocalTime(timestamp, utcOffset)),
+    });
+  }
+
+  function formatDayRange(range: DayRange): string {
+    const firstDay = formatDay(range.firstDay, 'shortWithYear');
+    const lastDay = formatDay(range.lastDay, 'shortWithYear');
+    return firstDay === lastDay
+      ? firstDay
+      : t('backup.summary.dayRange', { firstDay, lastDay });
+  }
+
+  const subtitle =
+    exportTimestamp === null ? fileName : formatExportTime(exportTimestamp);
+  return (
+    <RowGroup>
+      <SourceRow source={staged.source} subtitle={subtitle ?? undefined} />
+      <CountGrid
+        counts={{
+          counters: staged.counters.length,
+          entries: staged.userEventCount,
+          categories: staged.categories.length,
+          reminders: staged.reminders.length,
+        }}
+      />
+      {days && (
+        <Row title={t('backup.summary.history')} value={formatDayRange(days)} />
+      )}
+    </RowGroup>
+  );
+}

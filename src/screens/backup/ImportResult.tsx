@@ -1,0 +1,61 @@
+import Check from 'lucide-react-native/icons/check';
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
+import type { RecordCounts } from '../../backup/stageFile';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { IconTile } from '../../components/IconTile';
+import { Screen } from '../../components/Screen';
+import type { ImportMode } from '../../state/importing';
+import { useFormatCounts } from './useFormatCounts';
+
+interface Props {
+  mode: ImportMode;
+  addedCounts: RecordCounts;
+  onDone: () => void;
+  onBack: () => void;
+}
+
+export function ImportResult({
+  mode,
+  addedCounts,
+  onDone,
+  onBack,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const formatCounts = useFormatCounts();
+  const title = t(`backup.result.${mode}.title`);
+  const items = formatCounts(addedCounts);
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
+
+  return (
+    <Screen
+      title={t('backup.import.title')}
+      onBack={onBack}
+      footer={
+        <Button label={t('backup.result.showCounters')} onPress={onDone} />
+      }
+    >
+      <EmptyState
+        illustration={
+          <IconTile
+            icon={Check}
+            size={80}
+            color="success"
+            backgroundColor="successTint"
+          />
+        }
+        title={title}
+        message={
+          items === null
+            ? t('backup.result.nothingAdded')
+            : t(`backup.result.${mode}.message`, { items })
+        }
+      />
+    </Screen>
+  );
+}

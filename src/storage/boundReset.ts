@@ -1,0 +1,48 @@
+import { clampToBounds } from '../domain/bounds';
+import type { Counter } from '../domain/counter';
+import { MAX_POSITION, type CountEvent } from '../domain/countEvent';
+import { deriveId } from '../domain/ids';
+import { computeResetChange } from '../domain/valueChange';
+import type { Database } from '../services/Database';
+import {
+  deleteEventRow,
+  insertEvents,
+  readEventsBefore,
+} from './eventRepository';
+
+/**
+ * Returns a `value` outside the bounds to the bound, with a `reset` that depends
+ * only on the last event, so two phones create the same one. The caller holds a
+ * transaction and saves the returned counter.
+ */
+export async function resetToBounds(
+  database: Database,
+  counter: Counter,
+): Promise<Counter> {
+  const bound = clampToBounds(counter.value, counter);
+  if (bound === counter.value) {
+    return counter;
+  }
+  const [lastEvent] = await readEventsBefore(
+    database,
+    counter.id,
+    MAX_POSITION,
+    1,
+  );
+  if (!lastEvent) {
+    return { ...counter, value: bound, initialValue: bound };
+  }
+
+  const reset: CountEvent = {
+    ...lastEvent,
+    ...computeResetChange(bound),
+    id: deriveId('bound', lastEvent.id),
+    sortKey: lastEvent.sortKey + 1,
+    origin: 'bound',
+    recordedDay: null,
+  };
+  // It exists already if it came from a phone where `lastEvent` sorted earlier.
+  await deleteEventRow(database, reset.id);
+  await insertEvents(database, [reset]);
+  return { ...counter, value: bound, lastSortKey: reset.sortKey };
+}
