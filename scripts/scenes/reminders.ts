@@ -42,10 +42,11 @@ export const scenes: Scene[] = [
   {
     name: 'reminder-editor-past',
     async runSteps(context) {
-      const { t, pressControl, runDevAction } = context;
+      const { page, t, pressControl } = context;
       await openNewReminder(context);
-      await runDevAction('advanceDay');
       await pressControl(t('reminders.kinds.once'), 'radio');
+      await pressControl(t('reminders.editor.date'));
+      await page.locator('input[type=date]').fill('2027-01-08');
     },
   },
   {

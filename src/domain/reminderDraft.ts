@@ -1,16 +1,19 @@
 import type { LocalDay } from './localDay';
 import { MIN_INTERVAL_DAYS, type ReminderFields } from './reminder';
 import {
-  getCalendarDay,
+  getNextDayAt,
   getNextOccurrence,
   type ZonedInstant,
 } from './reminderOccurrences';
 
-/** The editor's state. Every field has a value, so changing `kind` loses none. */
+/** The editor's state. It keeps the fields of every kind, so changing `kind` loses none. */
 export interface ReminderDraft extends ReminderFields {
-  date: LocalDay;
   intervalDays: number;
   message: string;
+}
+
+export interface DatedReminderDraft extends ReminderDraft {
+  date: LocalDay;
 }
 
 const DEFAULT_FIELDS: ReminderFields = {
@@ -22,18 +25,27 @@ const DEFAULT_FIELDS: ReminderFields = {
   message: null,
 };
 
-/** A missing `date` becomes the day of the next occurrence. */
 export function createReminderDraft(
   now: ZonedInstant,
   fields = DEFAULT_FIELDS,
 ): ReminderDraft {
-  const nextDay = getNextOccurrence(fields, now)?.day ?? getCalendarDay(now);
+  const { kind, time, date, weekdays, intervalDays, message } = fields;
+  // An imported custom reminder without `date` keeps its pattern.
+  const anchor = kind === 'custom' ? getNextOccurrence(fields, now) : null;
   return {
-    kind: fields.kind,
-    time: fields.time,
-    date: fields.date ?? nextDay,
-    weekdays: fields.weekdays,
-    intervalDays: fields.intervalDays ?? MIN_INTERVAL_DAYS,
-    message: fields.message ?? '',
+    kind,
+    time,
+    date: date ?? anchor?.day ?? null,
+    weekdays,
+    intervalDays: intervalDays ?? MIN_INTERVAL_DAYS,
+    message: message ?? '',
   };
+}
+
+/** Until the user picks a date, it follows `draft.time`: today or tomorrow. */
+export function resolveDraftDate(
+  draft: ReminderDraft,
+  now: ZonedInstant,
+): DatedReminderDraft {
+  return { ...draft, date: draft.date ?? getNextDayAt(draft.time, now) };
 }

@@ -6,6 +6,7 @@ import {
   getTimestampAt,
   getWeekday,
   type LocalDay,
+  type LocalTime,
 } from './localDay';
 import { MIN_INTERVAL_DAYS, type ReminderSchedule } from './reminder';
 import type { TimeContext } from './timeContext';
@@ -26,6 +27,14 @@ export function getCalendarDay({
   timeZone,
 }: ZonedInstant): LocalDay {
   return getLocalDay(timestamp, timeZone.getUtcOffset(timestamp));
+}
+
+/** Today if `time` is strictly after `now`, otherwise tomorrow. */
+export function getNextDayAt(time: LocalTime, now: ZonedInstant): LocalDay {
+  const today = getCalendarDay(now);
+  return getTimestampAt(now.timeZone, today, time) > now.timestamp
+    ? today
+    : addDays(today, 1);
 }
 
 /** The first day of `schedule` on or after `startDay`. */
@@ -58,13 +67,10 @@ export function getNextOccurrence(
   schedule: ReminderSchedule,
   now: ZonedInstant,
 ): Occurrence | null {
-  const getTimestampOn = (day: LocalDay): number =>
-    getTimestampAt(now.timeZone, day, schedule.time);
-  const today = getCalendarDay(now);
-  const startDay =
-    getTimestampOn(today) > now.timestamp ? today : addDays(today, 1);
-  const day = findScheduledDay(schedule, startDay);
-  return day === null ? null : { day, timestamp: getTimestampOn(day) };
+  const day = findScheduledDay(schedule, getNextDayAt(schedule.time, now));
+  return day === null
+    ? null
+    : { day, timestamp: getTimestampAt(now.timeZone, day, schedule.time) };
 }
 
 /** The next `maxCount` occurrences after `now`, or as many as there are. */

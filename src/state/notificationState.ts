@@ -2,6 +2,7 @@ import type { NotificationPermission } from '../services/Notifier';
 
 /** What the last `syncReminders` run achieved for one reminder. */
 export interface ScheduleResult {
+  /** `unallocated`: the reminder has passed or exceeds `Notifier.triggerLimit`. */
   status: 'scheduled' | 'unallocated' | 'failed';
   scheduledIds: string[];
   /** The serialised text and triggers of a scheduled reminder. */

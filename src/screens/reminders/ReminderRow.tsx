@@ -15,11 +15,11 @@ import {
 } from '../../domain/reminderOccurrences';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useAppState } from '../../hooks/useStateStore';
+import { useOrderedWeekdays } from '../../hooks/useOrderedWeekdays';
 import { useFormatter } from '../../i18n/LocaleProvider';
 import { disableReminder, enableReminder } from '../../state/reminders';
 import { useDayText } from './useDayText';
 import { useNextOccurrenceText } from './useNextOccurrenceText';
-import { useOrderedWeekdays } from './useOrderedWeekdays';
 import { useOutcomeToast } from './useOutcomeToast';
 
 const STATUS_ICONS = {

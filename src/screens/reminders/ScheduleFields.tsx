@@ -3,14 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { DateTimeRow } from '../../components/DateTimeRow';
 import { RowGroup } from '../../components/RowGroup';
 import { getEarlierDay, type LocalDay } from '../../domain/localDay';
-import type { ReminderDraft } from '../../domain/reminderDraft';
+import type {
+  DatedReminderDraft,
+  ReminderDraft,
+} from '../../domain/reminderDraft';
 import { useServices } from '../../hooks/useStateStore';
 import { IntervalStepper } from './IntervalStepper';
 import { useDayText } from './useDayText';
 import { WeekdayPicker } from './WeekdayPicker';
 
 interface Props {
-  draft: ReminderDraft;
+  draft: DatedReminderDraft;
   today: LocalDay;
   weekdaysError?: string;
   onEdit: (edits: Partial<ReminderDraft>) => void;

@@ -73,13 +73,15 @@ export function TimePanel({
         )}
       </View>
       {isPickerOpen && (
-        <DateTimePicker
-          mode="time"
-          label={t('reminders.editor.time')}
-          value={time}
-          onChange={onChange}
-          onClose={() => setIsPickerOpen(false)}
-        />
+        <View style={styles.picker}>
+          <DateTimePicker
+            mode="time"
+            label={t('reminders.editor.time')}
+            value={time}
+            onChange={onChange}
+            onClose={() => setIsPickerOpen(false)}
+          />
+        </View>
       )}
     </Panel>
   );
@@ -89,6 +91,7 @@ const styles = StyleSheet.create({
   panel: { padding: 0, overflow: 'hidden' },
   button: { paddingTop: SPACING.extraLarge, paddingHorizontal: SPACING.huge },
   editIcon: { position: 'absolute', top: SPACING.large, end: SPACING.large },
+  picker: { paddingHorizontal: SPACING.small },
   footer: {
     alignItems: 'center',
     paddingHorizontal: SPACING.large,

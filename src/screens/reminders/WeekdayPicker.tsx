@@ -5,10 +5,10 @@ import { AppText } from '../../components/AppText';
 import { FieldError } from '../../components/FieldError';
 import { PressableScale } from '../../components/PressableScale';
 import type { Weekday } from '../../domain/localDay';
+import { useOrderedWeekdays } from '../../hooks/useOrderedWeekdays';
 import { useFormatter } from '../../i18n/LocaleProvider';
 import { useTheme } from '../../theme/ThemeProvider';
 import { FONTS, MIN_TOUCH_SIZE, RADII, SPACING } from '../../theme/tokens';
-import { useOrderedWeekdays } from './useOrderedWeekdays';
 
 /** Longer names, such as the Arabic ones, do not fit a circle. */
 const MAX_CIRCLE_LABEL_LENGTH = 4;

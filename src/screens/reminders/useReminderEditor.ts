@@ -4,6 +4,8 @@ import { useConfirm } from '../../components/DialogProvider';
 import { showToast } from '../../components/Toast';
 import {
   createReminderDraft,
+  resolveDraftDate,
+  type DatedReminderDraft,
   type ReminderDraft,
 } from '../../domain/reminderDraft';
 import type { ZonedInstant } from '../../domain/reminderOccurrences';
@@ -24,7 +26,7 @@ import {
 import { useOutcomeToast } from './useOutcomeToast';
 
 interface ReminderEditor {
-  draft: ReminderDraft;
+  draft: DatedReminderDraft;
   errors: ReminderFieldErrors;
   now: ZonedInstant;
   isSaving: boolean;
@@ -50,11 +52,12 @@ export function useReminderEditor(
     state.reminders.find(({ id }) => id === reminderId),
   );
   const [initialDraft] = useState(() => createReminderDraft(now, reminder));
-  const [draft, setDraft] = useState(initialDraft);
+  const [editedDraft, setEditedDraft] = useState(initialDraft);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const leaveScreen = useDiscardGuard(
-    JSON.stringify(draft) !== JSON.stringify(initialDraft),
+    JSON.stringify(editedDraft) !== JSON.stringify(initialDraft),
   );
+  const draft = resolveDraftDate(editedDraft, now);
   const errors = validateReminderFields(draft, now);
 
   async function saveDraft(): Promise<void> {
@@ -92,7 +95,7 @@ export function useReminderEditor(
     errors: isSubmitted ? errors : { ...errors, weekdays: undefined },
     now,
     isSaving: isRunning,
-    editDraft: edits => setDraft(current => ({ ...current, ...edits })),
+    editDraft: edits => setEditedDraft(current => ({ ...current, ...edits })),
     saveDraft,
     confirmDeletion,
   };

@@ -6,7 +6,7 @@ export const reminders = {
     name: 'Reminder at {{time}}',
     switchName: 'Reminder at {{time}}, {{schedule}}',
     everyDay: 'Every day',
-    scheduleWithNext: '{{schedule}} · {{next}}',
+    scheduleWithNext: '{{schedule}}\n{{next}}',
     done: 'Done',
     unallocated:
       '{{schedule}}\nYour phone can’t hold more reminders. Turn another one off.',
