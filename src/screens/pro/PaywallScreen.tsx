@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Logo } from '../../components/Logo';
@@ -12,12 +12,16 @@ import { SPACING } from '../../theme/tokens';
 import { BenefitList } from './BenefitList';
 import { PurchaseControls } from './PurchaseControls';
 
+/** In a shorter window the logo would push the benefits out of view. */
+const MIN_HEIGHT_FOR_LOGO = 700;
+
 export function PaywallScreen({
   navigation,
   route,
 }: ScreenProps<'Paywall'>): ReactElement {
   const { t } = useTranslation();
   const isPro = useAppState(selectIsPro);
+  const hasRoomForLogo = useWindowDimensions().height >= MIN_HEIGHT_FOR_LOGO;
   const closeScreen = (): void => navigation.goBack();
 
   return (
@@ -32,7 +36,7 @@ export function PaywallScreen({
       }
     >
       <View style={styles.heading}>
-        <Logo size={84} />
+        {hasRoomForLogo && <Logo size={84} />}
         <View aria-live="polite">
           <AppText role="heading" variant="title" isCentered>
             {t(isPro ? 'pro.successTitle' : 'pro.title')}

@@ -48,7 +48,7 @@ export const pro = {
       message: 'Sign in to the store account that bought Pro, then try again.',
     },
   },
-  successTitle: 'You have Fivebar Pro',
+  successTitle: 'You have Fivebar\u00a0Pro',
   successMessage: 'Thank you. Everything is unlocked for life.',
   upgrade: 'Upgrade to Pro',
   freeCountersUsed: '{{used}} of {{limit}} free counters used',
