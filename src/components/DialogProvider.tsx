@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useStore } from 'zustand';
@@ -38,7 +38,10 @@ export function DialogProvider({ children }: Props): ReactElement {
         animationOutTiming={DURATIONS.change}
         backdropTransitionInTiming={DURATIONS.dialog}
         backdropTransitionOutTiming={DURATIONS.change}
-        backdropColor={colors.scrim}
+        // The built-in backdrop is an unnamed button; each layer has its own.
+        customBackdrop={
+          <View style={[styles.backdrop, { backgroundColor: colors.scrim }]} />
+        }
         backdropOpacity={SCRIM_OPACITY}
         useNativeDriver
         statusBarTranslucent
@@ -67,4 +70,5 @@ export function DialogProvider({ children }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   modal: { margin: 0 },
+  backdrop: { flex: 1 },
 });

@@ -16,6 +16,7 @@ import { computeFittingFontSize, LETTER_SPACING_EM } from './numberMetrics';
 /** These numbers are large already, so they follow the font scale only in part. */
 const MAX_FONT_SCALE = 1.3;
 const LINE_HEIGHT_EM = 1.22;
+const UNIT_GAP = 6;
 
 export interface NumberStyle extends TextStyle {
   fontSize: number;
@@ -25,7 +26,7 @@ export interface FittedNumberProps {
   /** A formatted number or time. */
   text: string;
   maxFontSize: number;
-  /** Small muted text after the number. It wraps below when both do not fit. */
+  /** Small muted text after the number. It wraps below a very long number. */
   unit?: string;
   color?: Color;
   isCentered?: boolean;
@@ -56,10 +57,12 @@ export function FittedNumber({
   const { fontScale, width: windowWidth } = useWindowDimensions();
   // It is 0 before the first layout and while the screen is hidden.
   const [measuredWidth, setMeasuredWidth] = useState(0);
+  const [unitWidth, setUnitWidth] = useState(0);
   const fontSize = computeFittingFontSize(
     text,
     measuredWidth || windowWidth,
     maxFontSize * Math.min(fontScale, MAX_FONT_SCALE),
+    unit === '' ? 0 : unitWidth + UNIT_GAP,
   );
   const numberStyle: NumberStyle = {
     color: useColor(color),
@@ -83,7 +86,14 @@ export function FittedNumber({
         </Text>
       )}
       {unit !== '' && (
-        <AppText variant="callout" color="textMuted" style={styles.unit}>
+        <AppText
+          variant="callout"
+          color="textMuted"
+          onLayout={event =>
+            setUnitWidth(Math.ceil(event.nativeEvent.layout.width))
+          }
+          style={styles.unit}
+        >
           {unit}
         </AppText>
       )}
@@ -97,7 +107,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
-    columnGap: 6,
+    columnGap: UNIT_GAP,
   },
   centered: { justifyContent: 'center' },
   unit: { flexShrink: 1, fontFamily: FONTS.semiBold },

@@ -4,6 +4,8 @@ import Svg, { G, Path, Rect } from 'react-native-svg';
 import { WHITE } from '../theme/colorMath';
 import { BRAND_COLORS } from '../theme/palettes';
 
+const DIAGONAL_PATH = 'M19 60l58-24';
+
 interface Props {
   size: number;
 }
@@ -19,7 +21,12 @@ export function Logo({ size }: Props): ReactElement {
             d="M28.5 28v40M41.5 28v40M54.5 28v40M67.5 28v40"
             stroke={WHITE}
           />
-          <Path d="M19 60l58-24" stroke={BRAND_COLORS.amber} />
+          <Path
+            d={DIAGONAL_PATH}
+            stroke={BRAND_COLORS.blue}
+            strokeWidth={12.3}
+          />
+          <Path d={DIAGONAL_PATH} stroke={BRAND_COLORS.amber} />
         </G>
       </Svg>
     </View>

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -10,6 +10,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { type Color, useColor } from '../theme/ThemeProvider';
 import { MAX_CONTENT_WIDTH, SPACING } from '../theme/tokens';
+import { Divider } from './Divider';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
 interface Props extends ScreenHeaderProps {
@@ -48,6 +49,7 @@ export function Screen({
 }: Props): ReactElement {
   const insets = useSafeAreaInsets();
   const bottomPadding = useBottomPadding();
+  const [isScrolled, setIsScrolled] = useState(false);
   const backgroundStyle = { backgroundColor: useColor(backgroundColor) };
   const insetStyle = {
     paddingTop: insets.top,
@@ -65,10 +67,15 @@ export function Screen({
       >
         <View style={styles.column}>
           {header === undefined ? <ScreenHeader {...headerProps} /> : header}
+          <Divider style={!(isScrollable && isScrolled) && styles.invisible} />
           {isScrollable ? (
             <ScrollView
               ref={scrollRef}
               keyboardShouldPersistTaps="handled"
+              scrollEventThrottle={16}
+              onScroll={event =>
+                setIsScrolled(event.nativeEvent.contentOffset.y > 0)
+              }
               contentContainerStyle={[
                 styles.scrollContent,
                 { paddingBottom: footer ? SPACING.medium : bottomPadding },
@@ -94,6 +101,7 @@ export function Screen({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  invisible: { opacity: 0 },
   column: {
     flex: 1,
     width: '100%',

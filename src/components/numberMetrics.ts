@@ -15,16 +15,27 @@ function getCharacterWidth(character: string): number {
   return SEPARATOR.test(character) ? SEPARATOR_WIDTH : OTHER_WIDTH;
 }
 
-/** The largest font size, up to `maxFontSize`, at which `text` fits in `availableWidth`. */
+/** Below this font size, the unit wraps instead of shrinking the number further. */
+const MIN_FONT_SIZE_BESIDE_UNIT = 20;
+
+/**
+ * The largest font size, up to `maxFontSize`, at which `text` fits in
+ * `lineWidth`, leaving `unitWidth` free unless that makes it too small.
+ */
 export function computeFittingFontSize(
   text: string,
-  availableWidth: number,
+  lineWidth: number,
   maxFontSize: number,
+  unitWidth = 0,
 ): number {
   const widthInEm = [...text].reduce(
     (sum, character) => sum + getCharacterWidth(character) + LETTER_SPACING_EM,
     0,
   );
-  const fittingFontSize = Math.floor(availableWidth / widthInEm);
-  return Math.max(1, Math.min(maxFontSize, fittingFontSize));
+  const sizeBesideUnit = (lineWidth - unitWidth) / widthInEm;
+  const fittingSize =
+    sizeBesideUnit >= MIN_FONT_SIZE_BESIDE_UNIT
+      ? sizeBesideUnit
+      : lineWidth / widthInEm;
+  return Math.max(1, Math.min(maxFontSize, Math.floor(fittingSize)));
 }

@@ -39,7 +39,11 @@ export function createCounterScheme(
     MIN_FILL_CONTRAST[isDark ? 'dark' : 'light'],
   );
   const cardBackground = blendColors(fill, colors.surface, isDark ? 0.06 : 0);
-  const screenBackground = blendColors(fill, colors.background, 0.06);
+  const screenBackground = blendColors(
+    fill,
+    isDark ? colors.background : colors.surface,
+    0.07,
+  );
   const tint = blendColors(fill, colors.surface, TINT_OPACITY);
   const tintGlyph = blendColors(isDark ? WHITE : BLACK, fill, 0.4);
 

@@ -4,26 +4,42 @@ import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
+import { LinearTransition } from 'react-native-reanimated';
 import ReorderableList from 'react-native-reorderable-list';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
+import type { Category } from '../../domain/category';
+import { useReorder } from '../../hooks/useReorder';
+import { useAppState } from '../../hooks/useStateStore';
 import type { ScreenProps } from '../../navigation/routes';
-import { SPACING } from '../../theme/tokens';
+import { reorderCategories } from '../../state/categories';
+import type { StateStore } from '../../state/StateStore';
+import { DURATIONS, SPACING } from '../../theme/tokens';
 import { CategoryListItem } from './CategoryListItem';
-import { useCategoryOrder } from './useCategoryOrder';
 import { useCategoryPrompts } from './useCategoryPrompts';
+
+const LAYOUT_ANIMATION = LinearTransition.duration(DURATIONS.dialog);
+
+/** The library's default makes the dragged row translucent. */
+const CELL_ANIMATIONS = { opacity: 1 };
+
+function saveOrder(store: StateStore, categories: Category[]): Promise<void> {
+  const orderedIds = categories.map(({ id }) => id);
+  return reorderCategories(store, orderedIds);
+}
 
 export function CategoriesScreen({
   navigation,
 }: ScreenProps<'Categories'>): ReactElement {
   const { t } = useTranslation();
-  const { categories, moveCategory } = useCategoryOrder();
+  const storedCategories = useAppState(state => state.categories);
+  const { orderedItems, moveItem } = useReorder(storedCategories, saveOrder);
   const { promptCreate, promptRename, promptDelete } = useCategoryPrompts();
   // A vertical pan leaves horizontal swipes to the back gesture.
   const panGesture = useMemo(() => Gesture.Pan().activeOffsetY([-5, 5]), []);
-  const isEmpty = categories.length === 0;
+  const isEmpty = orderedItems.length === 0;
 
   return (
     <Screen
@@ -46,19 +62,21 @@ export function CategoriesScreen({
         />
       ) : (
         <ReorderableList
-          data={categories}
+          data={orderedItems}
           keyExtractor={({ id }) => id}
           panGesture={panGesture}
-          onReorder={({ from, to }) => moveCategory(from, to)}
+          cellAnimations={CELL_ANIMATIONS}
+          itemLayoutAnimation={LAYOUT_ANIMATION}
+          onReorder={({ from, to }) => moveItem(from, to)}
           contentContainerStyle={styles.list}
           renderItem={({ item, index }) => (
             <CategoryListItem
               category={item}
               isFirst={index === 0}
-              isLast={index === categories.length - 1}
+              isLast={index === orderedItems.length - 1}
               onRename={() => void promptRename(item)}
               onDelete={() => void promptDelete(item)}
-              onMove={indexOffset => moveCategory(index, index + indexOffset)}
+              onMove={indexOffset => moveItem(index, index + indexOffset)}
             />
           )}
           ListFooterComponent={

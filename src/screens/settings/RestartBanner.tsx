@@ -4,13 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { useLayoutDirection, useLocale } from '../../i18n/LocaleProvider';
 
-/** The layout direction changes only at launch. */
-export function useIsRestartRequired(): boolean {
-  return useLocale().direction !== useLayoutDirection();
-}
-
-export function RestartBanner(): ReactElement {
+/** Shown while the language's direction differs from the layout's, which changes only at launch. */
+export function RestartBanner(): ReactElement | null {
   const { t } = useTranslation();
+  const { direction } = useLocale();
+  const layoutDirection = useLayoutDirection();
+  if (direction === layoutDirection) {
+    return null;
+  }
   return (
     <Banner
       tone="info"

@@ -11,17 +11,16 @@ import { AppearanceSection } from './AppearanceSection';
 import { CountingSection } from './CountingSection';
 import { DataSection } from './DataSection';
 import { FeedbackRow } from './FeedbackRow';
-import { RestartBanner, useIsRestartRequired } from './RestartBanner';
+import { RestartBanner } from './RestartBanner';
 
 export function SettingsScreen({
   navigation,
 }: ScreenProps<'Settings'>): ReactElement {
   const { t } = useTranslation();
-  const isRestartRequired = useIsRestartRequired();
 
   return (
     <Screen title={t('settings.title')} onBack={() => navigation.goBack()}>
-      {isRestartRequired && <RestartBanner />}
+      <RestartBanner />
       <ProStatusCard />
       <AppearanceSection />
       <CountingSection />

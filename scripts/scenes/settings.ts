@@ -1,0 +1,60 @@
+import { LANGUAGES } from '../../src/i18n/languages';
+import type { Scene, SceneContext } from '../screenshots/Scene';
+
+/** Opens Settings, then presses the button named `rowTitle` if it is given. */
+export async function openSettings(
+  { t, pressControl }: SceneContext,
+  rowTitle?: string,
+): Promise<void> {
+  await pressControl(t('home.settings'));
+  if (rowTitle !== undefined) {
+    await pressControl(rowTitle);
+  }
+}
+
+export const scenes: Scene[] = [
+  { name: 'settings-free', height: 1150, runSteps: openSettings },
+  {
+    name: 'settings-pro',
+    options: { scenario: 'extremes', pro: true },
+    height: 1150,
+    runSteps: openSettings,
+  },
+  {
+    name: 'settings-wallpaper-colors',
+    options: { actions: ['toggleWallpaper'] },
+    async runSteps(context) {
+      await openSettings(context);
+      await context.pressControl(
+        context.t('settings.wallpaperColors'),
+        'switch',
+      );
+    },
+  },
+  {
+    name: 'settings-day-start',
+    runSteps: context => openSettings(context, context.t('settings.dayStart')),
+  },
+  {
+    name: 'settings-no-mail-app',
+    options: { actions: ['failOpenUrl'] },
+    runSteps: context =>
+      openSettings(context, context.t('settings.feedback.title')),
+  },
+  {
+    name: 'settings-language',
+    runSteps: context => openSettings(context, context.t('settings.language')),
+  },
+  {
+    name: 'settings-restart',
+    async runSteps(context) {
+      await openSettings(context, context.t('settings.language'));
+      await context.pressControl(LANGUAGES.ar.nativeName, 'radio');
+    },
+  },
+  {
+    name: 'settings-about',
+    runSteps: context =>
+      openSettings(context, context.t('settings.about.title')),
+  },
+];
