@@ -33,7 +33,7 @@ export interface StreakDot extends PeriodOutcome {
 }
 
 export interface DotHistory {
-  /** The earlier of the counter's creation day and the day of its first event. */
+  /** The earlier of the counter's creation day and the day of the user's first event. */
   firstDay: LocalDay;
   /** Every total from `getDotsStartDay` on. */
   totals: DailyTotal[];

@@ -3,6 +3,7 @@ import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { showToast } from '../../components/Toast';
@@ -17,6 +18,7 @@ import { EntryActions } from './EntryActions';
 import { LockedNotice } from './LockedNotice';
 import { StreakPanel } from './StreakPanel';
 import { useCounterMenu } from './useCounterMenu';
+import { useIsNameInHeader } from './useIsNameInHeader';
 
 export function CounterDetailScreen({
   navigation,
@@ -27,6 +29,7 @@ export function CounterDetailScreen({
   const summary = useCounterSummary(counterId);
   const { counter } = summary;
   const openMenu = useCounterMenu(counter);
+  const isNameInHeader = useIsNameInHeader(counter.name);
   useCloseWhenRemoved(counterId);
 
   function openAddEntry(day?: LocalDay): void {
@@ -39,7 +42,7 @@ export function CounterDetailScreen({
 
   return (
     <Screen
-      title={counter.name}
+      title={isNameInHeader ? counter.name : undefined}
       onBack={() => navigation.goBack()}
       actions={
         <>
@@ -65,6 +68,11 @@ export function CounterDetailScreen({
         </>
       }
     >
+      {!isNameInHeader && (
+        <AppText role="heading" variant="header" isCentered>
+          {counter.name}
+        </AppText>
+      )}
       <CountingControls summary={summary} />
       {counter.locked ? (
         <LockedNotice counterId={counterId} />

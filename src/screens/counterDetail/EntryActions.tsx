@@ -2,14 +2,18 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Hash from 'lucide-react-native/icons/hash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { useDialog } from '../../components/DialogProvider';
 import { UndoIcon } from '../../components/directionalIcons';
 import type { CounterSummary } from '../../domain/counterSummary';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useUndoEntry } from '../../hooks/useUndoEntry';
+import { SPACING } from '../../theme/tokens';
 import { SetValueForm } from './SetValueForm';
+
+/** In a narrower window, the icons would push a button onto a second row. */
+const MIN_WIDTH_FOR_ICONS = 360;
 
 interface Props {
   summary: CounterSummary;
@@ -22,6 +26,7 @@ export function EntryActions({ summary, onAddEntry }: Props): ReactElement {
   const showDialog = useDialog();
   const { runAction } = useExclusiveAction();
   const { canUndo, undoEntry } = useUndoEntry(summary);
+  const hasIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
 
   function openSetValue(): void {
     void showDialog({
@@ -35,7 +40,7 @@ export function EntryActions({ summary, onAddEntry }: Props): ReactElement {
   return (
     <View style={styles.row}>
       <Chip
-        icon={UndoIcon}
+        icon={hasIcons ? UndoIcon : undefined}
         label={t('common.undo')}
         isDisabled={!canUndo}
         onPress={undoEntry}
@@ -43,14 +48,14 @@ export function EntryActions({ summary, onAddEntry }: Props): ReactElement {
         style={styles.chip}
       />
       <Chip
-        icon={CalendarPlus}
+        icon={hasIcons ? CalendarPlus : undefined}
         label={t('detail.addEntry.title')}
         onPress={onAddEntry}
         isCompact
         style={styles.chip}
       />
       <Chip
-        icon={Hash}
+        icon={hasIcons ? Hash : undefined}
         label={t('detail.setValue.title')}
         onPress={openSetValue}
         isCompact
@@ -61,6 +66,11 @@ export function EntryActions({ summary, onAddEntry }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.small,
+    marginVertical: -SPACING.tiny,
+  },
   chip: { flexGrow: 1, flexShrink: 1 },
 });

@@ -14,6 +14,9 @@ const RING_SIZE = 208;
 const RING_STROKE_WIDTH = 14;
 const VALUE_FONT_SIZE = 84;
 
+/** Keeps the step buttons still when a longer value shrinks. */
+const PLAIN_HEIGHT = 184;
+
 interface Props {
   summary: CounterSummary;
 }
@@ -23,7 +26,7 @@ export function ValueDisplay({ summary }: Props): ReactElement {
   const { counter, goalProgress } = summary;
   const { describeActivity } = useCounterText();
   const scheme = useCounterScheme(counter.color);
-  const { fontScale } = useWindowDimensions();
+  const scale = Math.min(useWindowDimensions().fontScale, MAX_VALUE_FONT_SCALE);
   const value = (
     <StackedValue
       summary={summary}
@@ -34,8 +37,8 @@ export function ValueDisplay({ summary }: Props): ReactElement {
 
   if (goalProgress === null) {
     return (
-      <View style={styles.display}>
-        <View style={styles.plainValue}>{value}</View>
+      <View style={[styles.withoutRing, { minHeight: PLAIN_HEIGHT * scale }]}>
+        {value}
         <AppText variant="label" color="textMuted" isCentered>
           {describeActivity(summary)}
         </AppText>
@@ -43,9 +46,9 @@ export function ValueDisplay({ summary }: Props): ReactElement {
     );
   }
 
-  const size = RING_SIZE * Math.min(fontScale, MAX_VALUE_FONT_SCALE);
+  const size = RING_SIZE * scale;
   return (
-    <View style={styles.display}>
+    <View style={styles.withRing}>
       <GoalPulse
         isReached={goalProgress.status === 'reached'}
         style={[styles.ring, { width: size, height: size }]}
@@ -65,13 +68,8 @@ export function ValueDisplay({ summary }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  display: { alignItems: 'center', paddingVertical: SPACING.tiny },
-  // The minimum height keeps the step buttons still when a longer value shrinks.
-  plainValue: {
-    alignSelf: 'stretch',
-    minHeight: 148,
-    justifyContent: 'center',
-  },
+  withoutRing: { justifyContent: 'center', paddingBottom: SPACING.small },
+  withRing: { alignItems: 'center', paddingVertical: SPACING.tiny },
   ring: {
     justifyContent: 'center',
     paddingHorizontal: RING_STROKE_WIDTH + SPACING.large,
