@@ -49,21 +49,18 @@ async function captureLanguage(
     locale: locale.tag,
     timezoneId: 'UTC',
     deviceScaleFactor: 2,
-    // The layout direction is read at launch, before the app knows its language.
-    storageState: {
-      cookies: [],
-      origins: [
-        {
-          origin: new URL(flags.url).origin,
-          localStorage: [{ name: 'layoutDirection', value: locale.direction }],
-        },
-      ],
-    },
   });
+  // Reusing one page keeps the compiled scripts and WebAssembly cached.
+  const page = await context.newPage();
+  // The layout direction is read at launch, before the app knows its language.
+  await page.addInitScript(
+    direction => localStorage.setItem('layoutDirection', direction),
+    locale.direction,
+  );
   for (const scene of scenes) {
     for (const width of flags.width) {
       for (const themeNames of groupThemesByPageLoad(flags.theme)) {
-        await captureScene(context, {
+        await captureScene(page, {
           scene,
           locale,
           width,

@@ -1,4 +1,4 @@
-import type { BrowserContext, Page } from '@playwright/test';
+import type { CDPSession, Page } from '@playwright/test';
 import path from 'node:path';
 import { FIXED_NOW, openPreview, runDevAction } from '../../e2e/preview';
 import { createI18n } from '../../src/i18n/createI18n';
@@ -11,12 +11,10 @@ export interface Capture {
   scene: Scene;
   locale: Locale;
   width: number;
-  /** `light` can share a page load with `dark` or `black`; those two cannot. */
+  /** `light` and `dark` follow the system. `black` is a setting, so it needs its own page load. */
   themeNames: ThemeName[];
   outputDirectory: string;
 }
-
-const STEP_TIMEOUT = 15_000;
 
 /** Milliseconds; longer than every entrance animation and shorter than a toast. */
 const SETTLE_DURATION = 700;
@@ -25,14 +23,16 @@ const SETTLE_DURATION = 700;
 const SMALL_PHONE = { height: 568, insets: { top: 20, bottom: 0 } };
 const LARGE_PHONE = { height: 844, insets: { top: 47, bottom: 34 } };
 
+/** The insets apply until the returned session is detached. */
 async function emulateScreen(
   page: Page,
   { scene, width }: Capture,
-): Promise<void> {
+): Promise<CDPSession> {
   const { height, insets } = width <= 320 ? SMALL_PHONE : LARGE_PHONE;
   await page.setViewportSize({ width, height: scene.height ?? height });
   const session = await page.context().newCDPSession(page);
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  return session;
 }
 
 function createSceneContext(page: Page, locale: Locale): SceneContext {
@@ -49,7 +49,7 @@ function createSceneContext(page: Page, locale: Locale): SceneContext {
 
 /** Writes `<scene>.<language>.<width>.<theme>.png`, or `.failed.png` if a step fails. */
 export async function captureScene(
-  context: BrowserContext,
+  page: Page,
   capture: Capture,
 ): Promise<void> {
   const { scene, locale, width, themeNames, outputDirectory } = capture;
@@ -61,8 +61,6 @@ export async function captureScene(
     console.error(`${basePath}: ${String(error)}`);
     process.exitCode = 1;
   };
-  const page = await context.newPage();
-  page.setDefaultTimeout(STEP_TIMEOUT);
   page.on('pageerror', reportFailure);
   page.on('console', message => {
     if (message.type() === 'error') {
@@ -70,8 +68,8 @@ export async function captureScene(
     }
   });
 
+  const session = await emulateScreen(page, capture);
   try {
-    await emulateScreen(page, capture);
     await openPreview(page, {
       scenario: 'demo',
       now: FIXED_NOW,
@@ -92,6 +90,9 @@ export async function captureScene(
     reportFailure(error);
     await page.screenshot({ path: `${basePath}.failed.png` });
   } finally {
-    await page.close();
+    page.removeAllListeners();
+    // A scene may end in the middle of a drag.
+    await page.mouse.up();
+    await session.detach();
   }
 }
