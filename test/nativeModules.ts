@@ -41,6 +41,8 @@ function createNativeModules() {
     NotifeeApiModule: {
       ...mockEventSource(),
       getConstants: () => ({ ANDROID_API_LEVEL: 36 }),
+      cancelAllNotificationsWithIds: jest.fn().mockResolvedValue(null),
+      cancelTriggerNotificationsWithIds: jest.fn().mockResolvedValue(null),
       createChannel: jest.fn().mockResolvedValue(null),
       getInitialNotification: jest.fn().mockResolvedValue(null),
       getNotificationSettings: jest
@@ -90,6 +92,9 @@ export function setSystemTimeZone(timeZone: string): void {
 }
 
 Object.assign(NativeModules, nativeModules);
+
+// Without this global, react-native-get-random-values assumes a remote debugger.
+Object.assign(globalThis, { nativeCallSyncHook: jest.fn() });
 
 // Jest resolves this package to its Node.js build, so all of it is mocked.
 jest.doMock('@op-engineering/op-sqlite', () => ({
