@@ -104,14 +104,15 @@ export function AddEntryScreen({
             setEntryTime({ ...entryTime, isNow: option === 'now' })
           }
         />
+        {!entryTime.isNow && (
+          <EntryTimeFields
+            entryTime={entryTime}
+            isFuture={isFutureEntryTime(entryTime, getTimeContext(store))}
+            onChange={setEntryTime}
+            onLayout={() => scrollRef.current?.scrollToEnd()}
+          />
+        )}
       </View>
-      {!entryTime.isNow && (
-        <EntryTimeFields
-          entryTime={entryTime}
-          isFuture={isFutureEntryTime(entryTime, getTimeContext(store))}
-          onChange={setEntryTime}
-        />
-      )}
     </Screen>
   );
 }

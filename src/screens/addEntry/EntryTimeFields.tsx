@@ -16,6 +16,8 @@ interface Props {
   entryTime: EntryTime;
   isFuture: boolean;
   onChange: (entryTime: EntryTime) => void;
+  /** Called when the fields appear, and when an inline picker or a message resizes them. */
+  onLayout: () => void;
 }
 
 /** The day and time of a past entry. */
@@ -23,6 +25,7 @@ export function EntryTimeFields({
   entryTime,
   isFuture,
   onChange,
+  onLayout,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const { formatDay, formatTime } = useFormatter();
@@ -35,7 +38,7 @@ export function EntryTimeFields({
   const timeText = formatTime(entryTime.time);
 
   return (
-    <View style={styles.fields}>
+    <View onLayout={onLayout} style={styles.fields}>
       <RowGroup>
         <DateTimeRow
           Picker={DateTimePicker}
@@ -70,6 +73,6 @@ export function EntryTimeFields({
 }
 
 const styles = StyleSheet.create({
-  fields: { gap: 6 },
+  fields: { gap: 6, marginTop: SPACING.medium },
   note: { paddingHorizontal: SPACING.tiny },
 });

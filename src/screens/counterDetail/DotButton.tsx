@@ -37,7 +37,9 @@ export function DotButton({ dot, counter, onPress }: Props): ReactElement {
             };
       case 'week': {
         const day = formatDay(periodStart, 'short');
-        return { shortName: day, fullName: t('detail.dot.weekOf', { day }) };
+        // A day and a month on one line would touch the next label.
+        const shortName = day.replace(' ', '\n');
+        return { shortName, fullName: t('detail.dot.weekOf', { day }) };
       }
       case 'month':
         return {

@@ -5,12 +5,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import type { StreakDot } from '../../domain/streakDots';
-import { blendColors } from '../../theme/colorMath';
 import { useCounterScheme, useTheme } from '../../theme/ThemeProvider';
 import { ProgressRing } from './ProgressRing';
 
 const MARK_SIZE = 32;
-const TRACK_OPACITY = 0.32;
 
 interface Props {
   dot: StreakDot;
@@ -55,7 +53,6 @@ export function DotMark({ dot, color }: Props): ReactElement {
             strokeWidth={4}
             fraction={dot.fraction}
             color={scheme.fill}
-            trackColor={blendColors(scheme.fill, colors.surface, TRACK_OPACITY)}
           />
         </View>
       );

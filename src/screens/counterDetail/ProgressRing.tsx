@@ -12,6 +12,7 @@ import { DURATIONS } from '../../theme/tokens';
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
 const TIMING = { duration: DURATIONS.change };
+const TRACK_OPACITY = 0.24;
 
 interface Props {
   /** The outer diameter, which equals the parent's width and height. */
@@ -20,7 +21,6 @@ interface Props {
   /** From 0 to 1. */
   fraction: number;
   color: Color;
-  trackColor: Color;
 }
 
 /** A decorative arc that runs clockwise from the top, behind its later siblings. */
@@ -29,10 +29,8 @@ export function ProgressRing({
   strokeWidth,
   fraction,
   color,
-  trackColor,
 }: Props): ReactElement {
   const stroke = useColor(color);
-  const trackStroke = useColor(trackColor);
   const radius = (size - strokeWidth) / 2;
   const circumference = 2 * Math.PI * radius;
   const circleProps = {
@@ -40,6 +38,7 @@ export function ProgressRing({
     cy: size / 2,
     r: radius,
     fill: 'none',
+    stroke,
     strokeWidth,
   };
 
@@ -53,10 +52,9 @@ export function ProgressRing({
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.startAtTop]}>
       <Svg width={size} height={size}>
-        <Circle {...circleProps} stroke={trackStroke} />
+        <Circle {...circleProps} strokeOpacity={TRACK_OPACITY} />
         <AnimatedCircle
           {...circleProps}
-          stroke={stroke}
           strokeLinecap="round"
           strokeDasharray={[circumference, circumference]}
           animatedProps={arcProps}

@@ -34,22 +34,22 @@ export function StreakPanel({ summary, onAddEntry }: Props): ReactElement {
   return (
     <Panel style={styles.panel}>
       <View style={styles.header}>
-        <View style={styles.title}>
-          <Icon
-            icon={Flame}
-            size={22}
-            color={hasStreak ? 'streak' : 'textMuted'}
-            isFilled={hasStreak}
-          />
+        <Icon
+          icon={Flame}
+          size={22}
+          color={hasStreak ? 'streak' : 'textMuted'}
+          isFilled={hasStreak}
+        />
+        <View style={styles.texts}>
           <AppText role="heading" variant="subheader" style={styles.shrink}>
             {describeStreak(streak)}
           </AppText>
+          <AppText variant="caption" color="textMuted" style={styles.shrink}>
+            {t(`detail.longestStreak.${streak.period}`, {
+              count: streak.longest,
+            })}
+          </AppText>
         </View>
-        <AppText variant="caption" color="textMuted" style={styles.shrink}>
-          {t(`detail.longestStreak.${streak.period}`, {
-            count: streak.longest,
-          })}
-        </AppText>
       </View>
       <View style={styles.dots}>
         {dots?.map(dot => (
@@ -88,13 +88,18 @@ const styles = StyleSheet.create({
   },
   header: {
     flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.small,
+    paddingHorizontal: SPACING.small,
+  },
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    columnGap: SPACING.tiny,
-    paddingHorizontal: SPACING.small,
+    columnGap: SPACING.medium,
   },
-  title: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
   shrink: { flexShrink: 1 },
   // The minimum height reserves the row while the dots load.
   dots: { minHeight: 62, flexDirection: 'row', flexWrap: 'wrap' },

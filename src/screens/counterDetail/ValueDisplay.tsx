@@ -58,7 +58,6 @@ export function ValueDisplay({ summary }: Props): ReactElement {
           strokeWidth={RING_STROKE_WIDTH}
           fraction={goalProgress.fraction}
           color={goalProgress.status === 'exceeded' ? 'danger' : scheme.fill}
-          trackColor={scheme.tint}
         />
         {value}
       </GoalPulse>
