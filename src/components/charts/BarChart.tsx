@@ -13,8 +13,8 @@ const UNSELECTED_OPACITY = 0.35;
 export const DASH_INTERVALS = [5, 4] as const;
 
 interface Props extends TimeChartProps {
-  /** One for each bar; at least one. */
-  values: number[];
+  /** At least one. Null leaves a gap. */
+  values: (number | null)[];
   /** `#RRGGBB`. */
   color: string;
   /** Drawn as a dashed line. */
@@ -33,7 +33,9 @@ export function BarChart({
     () => ({
       width,
       bandCount: values.length,
-      scale: computeValueScale(values.concat(0, referenceValue ?? 0)),
+      scale: computeValueScale(
+        [...values, referenceValue, 0].map(value => value ?? 0),
+      ),
     }),
     [width, values, referenceValue],
   );
@@ -53,7 +55,7 @@ export function BarChart({
         {selectedIndex !== null && (
           <Path
             path={buildBarsPath(plot, [
-              [selectedIndex, values[selectedIndex] ?? 0],
+              [selectedIndex, values[selectedIndex] ?? null],
             ])}
             color={color}
           />

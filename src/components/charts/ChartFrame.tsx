@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../theme/ThemeProvider';
 import { SPACING } from '../../theme/tokens';
 import { CANVAS_OUTSET, ChartCanvas } from './ChartCanvas';
-import { ChartReadout, type ChartTextProps } from './ChartReadout';
+import { ChartReadout, type ReadoutChartProps } from './ChartReadout';
 import { ChartTouchArea } from './ChartTouchArea';
 import {
   getBandCenter,
@@ -18,7 +18,7 @@ import { useChartSelection } from './useChartSelection';
 import type { LayoutHandler } from './useMeasuredWidth';
 import { ValueAxis } from './ValueAxis';
 
-export interface TimeChartProps extends ChartTextProps {
+export interface TimeChartProps extends ReadoutChartProps {
   getAxisLabel: (bandIndex: number) => string;
 }
 

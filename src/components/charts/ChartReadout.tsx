@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../theme/ThemeProvider';
 import { SPACING } from '../../theme/tokens';
-import { AppText } from '../AppText';
 import { ChartText } from './ChartText';
 
 export interface Readout {
@@ -11,16 +10,16 @@ export interface Readout {
 }
 
 /** The text of a chart that has a readout. */
-export interface ChartTextProps {
+export interface ReadoutChartProps {
   /** Describes the whole chart to a screen reader. */
   summary: string;
   /** Shown above the chart while nothing is selected. */
-  caption: string;
+  caption: ReactElement;
   getReadout: (index: number) => Readout;
 }
 
 interface Props {
-  caption: string;
+  caption: ReactElement;
   readout: Readout | null;
   /** The selected item's position across `width`, from 0 to 1. */
   fraction: number;
@@ -38,13 +37,7 @@ export function ChartReadout({
   const { colors } = useTheme();
   return (
     <View style={styles.row}>
-      <AppText
-        variant="caption"
-        color="textMuted"
-        style={readout && styles.hidden}
-      >
-        {caption}
-      </AppText>
+      <View style={readout && styles.hidden}>{caption}</View>
       {readout && (
         <View aria-hidden style={[styles.track, { width: width ?? '100%' }]}>
           <View style={{ flexGrow: fraction }} />
@@ -64,7 +57,7 @@ export function ChartReadout({
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 30, paddingTop: 2 },
+  row: { paddingBottom: 10 },
   hidden: { opacity: 0 },
   track: { position: 'absolute', bottom: 0, start: 0, flexDirection: 'row' },
   tooltip: {

@@ -47,12 +47,12 @@ export function ChartTouchArea({
     selectIndex(index === selectedIndex ? null : index);
   }
 
-  /** The first adjustment selects the last item. */
+  /** The first adjustment selects the last item, and moving past it clears the selection. */
   function adjustSelection({ nativeEvent }: AccessibilityActionEvent): void {
     const lastIndex = itemCount - 1;
     const offset = nativeEvent.actionName === 'increment' ? 1 : -1;
     const index = selectedIndex === null ? lastIndex : selectedIndex + offset;
-    selectIndex(Math.min(Math.max(index, 0), lastIndex));
+    selectIndex(index > lastIndex ? null : Math.max(index, 0));
   }
 
   const gesture = Gesture.Race(
@@ -72,7 +72,8 @@ export function ChartTouchArea({
       <View
         {...viewProps}
         accessible
-        role="slider"
+        // On iOS, `role="slider"` does not make a view adjustable.
+        accessibilityRole="adjustable"
         aria-label={summary}
         aria-valuetext={
           readout ? formatList([readout.label, readout.value]) : undefined

@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING, TYPOGRAPHY } from '../../theme/tokens';
-import { ChartReadout, type ChartTextProps } from './ChartReadout';
+import { ChartReadout, type ReadoutChartProps } from './ChartReadout';
 import { ChartText, useChartFontScale } from './ChartText';
 import { ChartTouchArea } from './ChartTouchArea';
 import { HeatmapCells, type HeatmapCell } from './HeatmapCells';
@@ -12,7 +12,7 @@ import { useMeasuredWidth } from './useMeasuredWidth';
 /** A label is centred on its column, and may be wider than it. */
 const COLUMN_LABEL_WIDTH = 40;
 
-interface Props extends ChartTextProps {
+interface Props extends ReadoutChartProps {
   /** In the order that a screen reader steps through them. */
   cells: HeatmapCell[];
   /** One for each column; a label may be empty. */

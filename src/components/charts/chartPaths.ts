@@ -1,4 +1,8 @@
-import { Skia, type SkPath } from '@shopify/react-native-skia';
+import {
+  Skia,
+  type NonUniformRRect,
+  type SkPath,
+} from '@shopify/react-native-skia';
 import {
   getBandCenter,
   getBandWidth,
@@ -8,7 +12,7 @@ import {
 } from './plot';
 
 const BAR_TO_BAND_RATIO = 0.68;
-const MIN_BAR_WIDTH = 0.7;
+const MIN_BAR_WIDTH = 1;
 const MAX_BAR_WIDTH = 28;
 const MAX_BAR_RADIUS = 6;
 
@@ -17,42 +21,55 @@ export const MIN_BAR_LENGTH = 2;
 
 const SQUARE_CORNER = { x: 0, y: 0 };
 
-/** One path for all bars, each rounded at the end away from zero. A value of 0 has no bar. */
-export function buildBarsPath(
+/** The end away from zero is rounded. A `value` of 0 is a flat mark centred on the zero line. */
+function getBarShape(
   plot: Plot,
-  bars: Iterable<[bandIndex: number, value: number]>,
-): SkPath {
+  bandIndex: number,
+  value: number,
+): NonUniformRRect {
   const width = Math.min(
     Math.max(getBandWidth(plot) * BAR_TO_BAND_RATIO, MIN_BAR_WIDTH),
     MAX_BAR_WIDTH,
   );
+  const zeroY = getValueY(plot, 0);
+  const height = Math.max(
+    Math.abs(getValueY(plot, value) - zeroY),
+    MIN_BAR_LENGTH,
+  );
+  const centerY = zeroY - (Math.sign(value) * height) / 2;
   const radius = Math.min(width / 2, MAX_BAR_RADIUS);
   const roundCorner = { x: radius, y: radius };
-  const zeroY = getValueY(plot, 0);
+  const topCorner = value > 0 ? roundCorner : SQUARE_CORNER;
+  const bottomCorner = value < 0 ? roundCorner : SQUARE_CORNER;
+  return {
+    rect: {
+      x: getBandCenter(plot, bandIndex) - width / 2,
+      y: centerY - height / 2,
+      width,
+      height,
+    },
+    topLeft: topCorner,
+    topRight: topCorner,
+    bottomRight: bottomCorner,
+    bottomLeft: bottomCorner,
+  };
+}
+
+/** One path for all bars. A null value has no bar. */
+export function buildBarsPath(
+  plot: Plot,
+  bars: Iterable<[bandIndex: number, value: number | null]>,
+): SkPath {
   const builder = Skia.PathBuilder.Make();
   for (const [bandIndex, value] of bars) {
-    if (value === 0) {
-      continue;
+    if (value !== null) {
+      builder.addRRect(getBarShape(plot, bandIndex, value));
     }
-    const height = Math.max(
-      Math.abs(getValueY(plot, value) - zeroY),
-      MIN_BAR_LENGTH,
-    );
-    const x = getBandCenter(plot, bandIndex) - width / 2;
-    const topCorner = value > 0 ? roundCorner : SQUARE_CORNER;
-    const bottomCorner = value > 0 ? SQUARE_CORNER : roundCorner;
-    builder.addRRect({
-      rect: { x, y: value > 0 ? zeroY - height : zeroY, width, height },
-      topLeft: topCorner,
-      topRight: topCorner,
-      bottomRight: bottomCorner,
-      bottomLeft: bottomCorner,
-    });
   }
   return builder.detach();
 }
 
-/** From edge to edge of `plot`. Points inside a run of equal values are omitted. */
+/** From the start edge to the last value. Points inside a run of equal values are omitted. */
 export function getLinePoints(
   plot: Plot,
   openingValue: number,
@@ -64,10 +81,6 @@ export function getLinePoints(
       points.push({ x: getBandCenter(plot, index), y: getValueY(plot, value) });
     }
   });
-  points.push({
-    x: plot.width,
-    y: getValueY(plot, values.at(-1) ?? openingValue),
-  });
   return points;
 }
 
@@ -75,11 +88,11 @@ export function buildLinePath(points: Point[]): SkPath {
   return Skia.PathBuilder.Make().addPoly(points, false).detach();
 }
 
-/** The area between `points` and zero, or the edge of `plot` that is nearest to zero. */
-export function buildAreaPath(plot: Plot, points: Point[]): SkPath {
-  const { min, max } = plot.scale;
-  const y = getValueY(plot, Math.min(Math.max(0, min), max));
-  return Skia.PathBuilder.Make()
-    .addPoly(points.concat({ x: plot.width, y }, { x: 0, y }), true)
-    .detach();
+/** The area between `points` and the horizontal line at `baselineY`. */
+export function buildAreaPath(points: Point[], baselineY: number): SkPath {
+  const corners = [
+    { x: points.at(-1)?.x ?? 0, y: baselineY },
+    { x: 0, y: baselineY },
+  ];
+  return Skia.PathBuilder.Make().addPoly(points.concat(corners), true).detach();
 }

@@ -34,3 +34,8 @@ export function getBandIndex(plot: Plot, x: number): number {
 export function getValueY({ scale }: Plot, value: number): number {
   return (1 - getFraction(scale, value)) * PLOT_HEIGHT;
 }
+
+/** The `y` of zero, or of the edge of `plot` that is nearest to zero. */
+export function getBaselineY(plot: Plot): number {
+  return Math.min(Math.max(getValueY(plot, 0), 0), PLOT_HEIGHT);
+}

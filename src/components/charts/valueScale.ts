@@ -37,8 +37,10 @@ export function computeValueScale(values: number[]): ValueScale {
   const { min, max } = getExtent(values.map(toHundredths));
   const minStep = toHundredths(values.every(Number.isInteger) ? 1 : 0.01);
   const step = findTickStep(min, max, minStep);
-  const firstMultiple = Math.floor(min / step);
-  const intervalCount = Math.max(Math.ceil(max / step) - firstMultiple, 1);
+  // A constant series gets a step of room on each side.
+  const padding = min === max ? 1 : 0;
+  const firstMultiple = Math.floor(min / step) - padding;
+  const intervalCount = Math.ceil(max / step) + padding - firstMultiple;
   const getTick = (index: number): number =>
     fromHundredths((firstMultiple + index) * step);
   return {

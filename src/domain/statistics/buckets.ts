@@ -47,23 +47,26 @@ export function getBucketRange(
   };
 }
 
-/** `dailyNets` has one element for each day of `bucketing.period`. */
+/**
+ * `dailyNets` has one element for each day of `bucketing.period`. A bucket's sum
+ * is null if all its days are.
+ */
 export function sumByBucket(
   dailyNets: (number | null)[],
   bucketing: Bucketing,
-): number[] {
-  const nets = dailyNets.map(net => net ?? 0);
+): (number | null)[] {
   if (bucketing.unit === 'day') {
-    return nets;
+    return dailyNets;
   }
   const periodStart = bucketing.period.firstDay;
   return Array.from({ length: countBuckets(bucketing) }, (_, bucketIndex) => {
     const { firstDay, lastDay } = getBucketRange(bucketing, bucketIndex);
-    return sumAmounts(
-      nets.slice(
+    const nets = dailyNets
+      .slice(
         countDaysBetween(periodStart, firstDay),
         countDaysBetween(periodStart, lastDay) + 1,
-      ),
-    );
+      )
+      .filter(net => net !== null);
+    return nets.length === 0 ? null : sumAmounts(nets);
   });
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ChartCaption } from '../../components/charts/ChartCaption';
 import type { Readout } from '../../components/charts/ChartReadout';
 import { computeHeatLevels } from '../../components/charts/heatLevels';
 import { Heatmap } from '../../components/charts/Heatmap';
@@ -9,9 +10,9 @@ import type { CalendarGrid } from '../../domain/statistics/calendarGrid';
 import { useOrderedWeekdays } from '../../hooks/useOrderedWeekdays';
 import { useFormatter } from '../../i18n/LocaleProvider';
 import { useCounterScheme } from '../../theme/ThemeProvider';
-import { formatNet } from './formatNet';
 import type { StatisticsProps } from './StatisticsProps';
 import { useDayText } from './useDayText';
+import { useNetText } from './useNetText';
 
 const ROW_HEIGHTS = { week: 42, month: 18 };
 const LABELLED_DAYS_OF_MONTH = [1, 5, 10, 15, 20, 25, 30];
@@ -26,8 +27,8 @@ export function CalendarHeatmap({
   grid,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const formatter = useFormatter();
-  const { formatAmount, formatMonth, formatWeekday } = formatter;
+  const describeNet = useNetText(counter.suffix);
+  const { formatAmount, formatMonth, formatWeekday } = useFormatter();
   const scheme = useCounterScheme(counter.color);
   const weekdays = useOrderedWeekdays();
   const { describeDay, describeRange } = useDayText();
@@ -58,13 +59,9 @@ export function CalendarHeatmap({
       );
 
   function getReadout(cellIndex: number): Readout {
-    const net = cells[cellIndex]?.net ?? null;
     return {
       label: describeDay(addDays(grid.days.firstDay, cellIndex)),
-      value:
-        net === null
-          ? t('statistics.calendar.noEntries')
-          : formatNet(formatter, net, counter.suffix),
+      value: describeNet(cells[cellIndex]?.net ?? null),
     };
   }
 
@@ -81,12 +78,16 @@ export function CalendarHeatmap({
         }
         baseRowHeight={ROW_HEIGHTS[grid.rowUnit]}
         color={scheme.fill}
-        caption={t('statistics.calendar.caption', {
-          count: cells.length,
-          recordedDayCount: formatAmount(
-            cells.filter(cell => cell.net !== null).length,
-          ),
-        })}
+        caption={
+          <ChartCaption>
+            {t('statistics.calendar.caption', {
+              count: cells.length,
+              recordedDayCount: formatAmount(
+                cells.filter(cell => cell.net !== null).length,
+              ),
+            })}
+          </ChartCaption>
+        }
         summary={t('statistics.calendar.summary', {
           period: describeRange(grid.days),
         })}

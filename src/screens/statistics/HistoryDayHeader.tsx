@@ -2,11 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { countDaysBetween, type LocalDay } from '../../domain/localDay';
-import { useFormatter } from '../../i18n/LocaleProvider';
 import { SPACING } from '../../theme/tokens';
-import { formatNet } from './formatNet';
 import type { StatisticsProps } from './StatisticsProps';
 import { useDayText } from './useDayText';
+import { useNetText } from './useNetText';
 
 interface Props extends StatisticsProps {
   day: LocalDay;
@@ -18,7 +17,7 @@ export function HistoryDayHeader({
   statistics: { period, dailyNets },
   day,
 }: Props): ReactElement {
-  const formatter = useFormatter();
+  const describeNet = useNetText(counter.suffix);
   const { describeDay } = useDayText();
   const net = dailyNets[countDaysBetween(period.firstDay, day)] ?? null;
   return (
@@ -28,7 +27,7 @@ export function HistoryDayHeader({
       </AppText>
       {net !== null && (
         <AppText variant="captionStrong" color="textMuted">
-          {formatNet(formatter, net, counter.suffix)}
+          {describeNet(net)}
         </AppText>
       )}
     </View>

@@ -80,7 +80,7 @@ export function HistoryList({
       onEndReached={loadNextPage}
       onEndReachedThreshold={1}
       ListHeaderComponent={header}
-      ListHeaderComponentStyle={styles.header}
+      ListHeaderComponentStyle={!statistics.hasActivity && styles.emptyHeader}
       ListFooterComponent={renderFooter()}
       // Android would detach the charts off screen and recreate their surfaces.
       removeClippedSubviews={false}
@@ -95,7 +95,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.large,
     paddingTop: SPACING.tiny,
   },
-  header: { flexGrow: 1 },
+  emptyHeader: { flexGrow: 1 },
   title: {
     paddingHorizontal: SPACING.tiny,
     paddingTop: SPACING.extraLarge,

@@ -1,5 +1,4 @@
 import Lock from 'lucide-react-native/icons/lock';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Trash from 'lucide-react-native/icons/trash';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +10,8 @@ import type { DeleteEntry } from '../../hooks/useDeleteEntry';
 import { useTheme } from '../../theme/ThemeProvider';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../theme/tokens';
 import { useEventText } from './useEventText';
+
+const ICON_SIZE = 16;
 
 interface Props {
   event: CountEvent;
@@ -33,7 +34,6 @@ export const HistoryRow = memo(function HistoryRow({
   const { colors } = useTheme();
   const text = useEventText(event);
   const isAutomatic = event.origin !== 'user';
-  const actionIcon = isLocked ? Lock : Trash;
   const rowStyle = [
     styles.row,
     { backgroundColor: colors.surface, borderColor: colors.border },
@@ -66,12 +66,16 @@ export const HistoryRow = memo(function HistoryRow({
           </View>
         </View>
       </View>
-      <Icon
-        icon={isAutomatic ? RotateCcw : actionIcon}
-        size={16}
-        strokeWidth={1.8}
-        color="textMuted"
-      />
+      <View style={styles.icon}>
+        {!isAutomatic && (
+          <Icon
+            icon={isLocked ? Lock : Trash}
+            size={ICON_SIZE}
+            strokeWidth={1.8}
+            color="textMuted"
+          />
+        )}
+      </View>
     </>
   );
 
@@ -137,5 +141,6 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: SPACING.medium,
   },
+  icon: { width: ICON_SIZE },
   value: { minWidth: 52, alignItems: 'flex-end' },
 });

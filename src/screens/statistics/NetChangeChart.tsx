@@ -6,25 +6,27 @@ import { getExtent } from '../../components/charts/valueScale';
 import type { Period } from '../../domain/period';
 import { sumByBucket } from '../../domain/statistics/buckets';
 import { useCounterText } from '../../hooks/useCounterText';
-import { useFormatter, useLocale } from '../../i18n/LocaleProvider';
+import { useLocale } from '../../i18n/LocaleProvider';
 import { useCounterScheme } from '../../theme/ThemeProvider';
-import { formatNet } from './formatNet';
 import type { StatisticsProps } from './StatisticsProps';
 import { useBucketText } from './useBucketText';
 import { useDayText } from './useDayText';
+import { useNetText } from './useNetText';
 
 interface Props extends StatisticsProps {
   /** What one bar stands for. The goal is drawn only if it has the same period. */
   unit: Period;
+  caption: ReactElement;
 }
 
 export function NetChangeChart({
   counter,
   statistics: { period, dailyNets },
   unit,
+  caption,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const formatter = useFormatter();
+  const describeNet = useNetText(counter.suffix);
   const { firstWeekday } = useLocale();
   const scheme = useCounterScheme(counter.color);
   const { describeGoal } = useCounterText();
@@ -38,7 +40,7 @@ export function NetChangeChart({
     () => sumByBucket(dailyNets, { period, unit, firstWeekday }),
     [dailyNets, period, unit, firstWeekday],
   );
-  const { min, max } = getExtent(nets);
+  const { min, max } = getExtent(nets.map(net => net ?? 0));
   const goal = counter.goal?.period === unit ? counter.goal : null;
 
   return (
@@ -47,16 +49,16 @@ export function NetChangeChart({
         values={nets}
         color={scheme.fill}
         referenceValue={goal?.amount}
-        caption={describeRange(period)}
+        caption={caption}
         summary={t(`statistics.netChange.summary.${unit}`, {
           period: describeRange(period),
-          min: formatNet(formatter, min, counter.suffix),
-          max: formatNet(formatter, max, counter.suffix),
+          min: describeNet(min),
+          max: describeNet(max),
         })}
         getAxisLabel={getAxisLabel}
         getReadout={index => ({
           label: describeBucket(index),
-          value: formatNet(formatter, nets[index] ?? 0, counter.suffix),
+          value: describeNet(nets[index] ?? null),
         })}
       />
       {goal && (

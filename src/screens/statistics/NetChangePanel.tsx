@@ -15,11 +15,9 @@ import { ChartPanel } from './ChartPanel';
 import { NetChangeChart } from './NetChangeChart';
 import type { StatisticsProps } from './StatisticsProps';
 import { TrendIndicator } from './TrendIndicator';
+import { useDayText } from './useDayText';
 
 const NET_FONT_SIZE = 36;
-
-/** With less width than this for each character of the net, the trend moves below it. */
-const MIN_CHARACTER_WIDTH = 17;
 
 interface Props extends StatisticsProps {
   range: StatisticsRange;
@@ -32,7 +30,8 @@ export function NetChangePanel({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const [unit, setUnit] = useState<Period>('day');
-  const netText = useFormatter().formatSignedAmount(statistics.net);
+  const { formatSignedAmount } = useFormatter();
+  const { describeRange } = useDayText();
   const unitOptions = getBarUnits(range, counter.goal).map(value => ({
     value,
     label: t(`statistics.barUnit.${value}`),
@@ -45,25 +44,24 @@ export function NetChangePanel({
         });
 
   return (
-    <ChartPanel title={t('statistics.netChange.title')}>
-      <View style={styles.headline}>
-        <FittedNumber
-          text={netText}
-          unit={counter.suffix}
-          maxFontSize={NET_FONT_SIZE}
-          style={[
-            styles.net,
-            { flexBasis: netText.length * MIN_CHARACTER_WIDTH },
-          ]}
-        />
-        <TrendIndicator trend={statistics.trend} caption={trendCaption} />
-      </View>
+    <ChartPanel
+      title={t('statistics.netChange.title')}
+      subtitle={describeRange(statistics.period)}
+    >
+      <FittedNumber
+        text={formatSignedAmount(statistics.net)}
+        unit={counter.suffix}
+        maxFontSize={NET_FONT_SIZE}
+      />
       <View style={styles.body}>
         <NetChangeChart
           key={unit}
           counter={counter}
           statistics={statistics}
           unit={unit}
+          caption={
+            <TrendIndicator trend={statistics.trend} caption={trendCaption} />
+          }
         />
         {unitOptions.length > 1 && (
           <SegmentedControl
@@ -71,6 +69,7 @@ export function NetChangePanel({
             options={unitOptions}
             value={unit}
             onChange={setUnit}
+            style={styles.unitSwitch}
           />
         )}
       </View>
@@ -79,12 +78,5 @@ export function NetChangePanel({
 }
 
 const styles = StyleSheet.create({
-  headline: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: SPACING.small,
-  },
-  net: { flexGrow: 1, flexShrink: 1 },
-  body: { gap: SPACING.medium },
+  body: { marginTop: 2, gap: SPACING.medium },
 });

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ChartCaption } from '../../components/charts/ChartCaption';
 import { LineChart } from '../../components/charts/LineChart';
 import { useFormatter, useLocale } from '../../i18n/LocaleProvider';
 import { useCounterScheme } from '../../theme/ThemeProvider';
@@ -41,9 +42,11 @@ export function RunningValuePanel({
         openingValue={openingValue}
         color={scheme.fill}
         caption={
-          counter.autoResetPeriod === 'none'
-            ? t('statistics.runningValue.caption', endValues)
-            : t('statistics.runningValue.startOverCaption')
+          <ChartCaption>
+            {counter.autoResetPeriod === 'none'
+              ? t('statistics.runningValue.caption', endValues)
+              : t('statistics.runningValue.startOverCaption')}
+          </ChartCaption>
         }
         summary={t('statistics.runningValue.summary', {
           ...endValues,

@@ -1,6 +1,7 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorView } from '../../components/ErrorView';
@@ -34,8 +35,15 @@ export function StatisticsContent({
     retry,
   } = useStatistics(summary, range);
 
+  if (hasFailed) {
+    return (
+      <ScrollView contentContainerStyle={styles.error}>
+        <ErrorView onRetry={retry} />
+      </ScrollView>
+    );
+  }
   if (statistics === null) {
-    return hasFailed ? <ErrorView onRetry={retry} /> : <LoadingView />;
+    return <LoadingView />;
   }
   const header = statistics.hasActivity ? (
     <StatisticsPanels counter={counter} statistics={statistics} range={range} />
@@ -65,3 +73,7 @@ export function StatisticsContent({
     <HistoryList summary={summary} statistics={statistics} header={header} />
   );
 }
+
+const styles = StyleSheet.create({
+  error: { flexGrow: 1 },
+});

@@ -55,7 +55,9 @@ export function TotalTiles({
         value={formatAmount(dailyAverage)}
         caption={
           averageSinceStart === null
-            ? undefined
+            ? t('statistics.totals.dayCount', {
+                count: statistics.dailyNets.length,
+              })
             : t('statistics.totals.sinceStart', {
                 average: formatAmount(averageSinceStart),
               })

@@ -5,10 +5,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { ChartCaption } from '../../components/charts/ChartCaption';
 import { createDirectionalIcon } from '../../components/directionalIcons';
 import { Icon, type IconComponent } from '../../components/Icon';
 import { useFormatter } from '../../i18n/LocaleProvider';
-import { SPACING } from '../../theme/tokens';
+import { useTheme } from '../../theme/ThemeProvider';
+import { RADII, SPACING } from '../../theme/tokens';
 
 const RisingIcon = createDirectionalIcon(TrendingUp);
 const FallingIcon = createDirectionalIcon(TrendingDown);
@@ -34,6 +36,7 @@ function getTrendIcon(trend: number): IconComponent {
 /** It has no colour, because more is not better for every counter. */
 export function TrendIndicator({ trend, caption }: Props): ReactElement {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const { formatSignedPercent, formatList } = useFormatter();
   const text =
     trend === null ? t('statistics.noValue') : formatSignedPercent(trend);
@@ -43,21 +46,32 @@ export function TrendIndicator({ trend, caption }: Props): ReactElement {
       aria-label={formatList([t('statistics.trend.title'), text, caption])}
       style={styles.indicator}
     >
-      <View style={styles.value}>
-        {trend !== null && <Icon icon={getTrendIcon(trend)} size={18} />}
-        <AppText variant="bodyStrong" style={styles.text}>
+      <View style={[styles.badge, { backgroundColor: colors.surfaceRaised }]}>
+        {trend !== null && <Icon icon={getTrendIcon(trend)} size={16} />}
+        <AppText variant="captionStrong" style={styles.text}>
           {text}
         </AppText>
       </View>
-      <AppText variant="footnote" color="textMuted">
-        {caption}
-      </AppText>
+      <ChartCaption>{caption}</ChartCaption>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  indicator: { flexShrink: 1, marginStart: 'auto', alignItems: 'flex-end' },
-  value: { flexDirection: 'row', alignItems: 'center', gap: SPACING.tiny },
+  indicator: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.small,
+  },
+  badge: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.tiny,
+    paddingHorizontal: 10,
+    paddingVertical: SPACING.tiny,
+    borderRadius: RADII.pill,
+  },
   text: { flexShrink: 1 },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { AppText } from '../../components/AppText';
+import { ChartCaption } from '../../components/charts/ChartCaption';
 import { HorizontalBarChart } from '../../components/charts/HorizontalBarChart';
 import { useOrderedWeekdays } from '../../hooks/useOrderedWeekdays';
 import { useFormatter } from '../../i18n/LocaleProvider';
@@ -34,9 +34,9 @@ export function WeekdayPanel({
 
   return (
     <ChartPanel title={t('statistics.weekdays.title')}>
-      <AppText variant="caption" color="textMuted" style={styles.caption}>
+      <ChartCaption style={styles.caption}>
         {t('statistics.weekdays.caption')}
-      </AppText>
+      </ChartCaption>
       <HorizontalBarChart
         bars={bars}
         color={scheme.fill}
@@ -49,5 +49,5 @@ export function WeekdayPanel({
 }
 
 const styles = StyleSheet.create({
-  caption: { marginTop: 2, marginBottom: SPACING.small },
+  caption: { marginBottom: SPACING.small },
 });

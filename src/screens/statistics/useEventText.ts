@@ -7,7 +7,7 @@ import { useDayText } from './useDayText';
 interface EventText {
   /** The time where the event was recorded, or what an automatic event did. */
   title: string;
-  /** Names a set, a reset or an automatic event. */
+  /** Names a set or a reset by the user. */
   subtitle: string | null;
   /** Null for a reset, which counts nothing. */
   delta: string | null;
@@ -29,7 +29,7 @@ export function useEventText(event: CountEvent): EventText {
     if (origin !== 'user') {
       return {
         title: t(`statistics.history.${origin}`),
-        subtitle: t('statistics.history.automatic'),
+        subtitle: null,
       };
     }
     return {

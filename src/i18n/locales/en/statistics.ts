@@ -3,6 +3,7 @@ export const statistics = {
   thisWeek: '{{net}} this week',
   /** Stands for a number that does not exist. */
   noValue: '—',
+  noEntries: 'No entries',
   dayRange: '{{firstDay}} – {{lastDay}}',
   locked: {
     title: 'Statistics are part of Pro',
@@ -46,6 +47,8 @@ export const statistics = {
   },
   totals: {
     dailyAverage: 'Daily average',
+    dayCount_one: 'over {{count, number}} day',
+    dayCount_other: 'over {{count, number}} days',
     sinceStart: '{{average}} since you started',
     bestDay: 'Best day',
     /** Replaces `bestDay` when the goal is to stay under a limit. */
@@ -57,7 +60,7 @@ export const statistics = {
     title: 'Running value',
     caption: 'From {{first}} to {{last}}',
     /** Replaces `caption` for a counter that starts over. */
-    startOverCaption: 'As of the latest entry on or before each day',
+    startOverCaption: 'As of each day’s latest entry',
     summary:
       'Line chart of the running value, {{period}}. From {{first}} to {{last}}.',
   },
@@ -66,7 +69,6 @@ export const statistics = {
     caption_one: 'Entries on {{recordedDayCount}} of {{count, number}} day',
     caption_other: 'Entries on {{recordedDayCount}} of {{count, number}} days',
     summary: 'Calendar of the net change per day, {{period}}.',
-    noEntries: 'No entries',
     less: 'Less',
     more: 'More',
     zeroOrBelow: 'Zero or below',
@@ -88,13 +90,11 @@ export const statistics = {
     period: 'Started over',
     /** An automatic event after merging a backup. */
     bound: 'Adjusted to the limit',
-    automatic: 'Automatic',
     valueAfter: 'value {{value}}',
     delete: 'Delete entry',
     deleteTitle: 'Delete this entry?',
     /** `entry` is a list such as "Today, 18:42, +10". */
-    deleteMessage:
-      '{{entry}}. The value and the streak are worked out again without it.',
+    deleteMessage: '{{entry}}. Your value and streak will update.',
     deleted: 'Entry deleted',
   },
 };

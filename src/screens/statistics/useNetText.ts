@@ -1,0 +1,12 @@
+import { useTranslation } from 'react-i18next';
+import { useFormatter } from '../../i18n/LocaleProvider';
+
+/** Returns a function that gives `+40 reps` for a net, and `No entries` for null. */
+export function useNetText(unit: string): (net: number | null) => string {
+  const { t } = useTranslation();
+  const { formatSignedAmount } = useFormatter();
+  return net =>
+    net === null
+      ? t('statistics.noEntries')
+      : `${formatSignedAmount(net)} ${unit}`.trimEnd();
+}
