@@ -29,6 +29,7 @@ export function ProStatusCard(): ReactElement {
           title={t('pro.active')}
           subtitle={t('pro.activeMessage')}
           isTitleBold
+          hasLargePadding
         />
       ) : (
         <Row
@@ -39,6 +40,7 @@ export function ProStatusCard(): ReactElement {
             limit: formatAmount(FREE_COUNTER_LIMIT),
           })}
           isTitleBold
+          hasLargePadding
           hasChevron
           onPress={() => navigation.navigate('Paywall')}
         />
