@@ -1,10 +1,9 @@
-import {
-  JSONParser,
-  TokenizerError,
-  TokenParserError,
-  TokenType,
-  type ParsedTokenInfo,
-} from '@streamparser/json';
+// The package's index uses `export * as`, which React Native's Babel preset rejects.
+import JSONParser from '@streamparser/json/jsonparser.js';
+import { TokenizerError } from '@streamparser/json/tokenizer.js';
+import { TokenParserError } from '@streamparser/json/tokenparser.js';
+import type { ParsedTokenInfo } from '@streamparser/json/utils/types/parsedTokenInfo.js';
+import TokenType from '@streamparser/json/utils/types/tokenType.js';
 import { COLLECTIONS } from './exportFile';
 import { ImportError } from './ImportError';
 

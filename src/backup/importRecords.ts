@@ -1,5 +1,4 @@
 import { getPendingResetDay } from '../domain/autoReset';
-import type { Category } from '../domain/category';
 import type { Counter } from '../domain/counter';
 import { MAX_POSITION } from '../domain/countEvent';
 import type { Calendar } from '../domain/period';
@@ -21,19 +20,9 @@ import {
   copyStagedEvents,
   readStagedInitialValue,
 } from '../storage/stagedEvents';
-import type { CounterRecord } from './ImportContent';
 import type { StagedCounter } from './stageFile';
 
 // The steps that Replace all and Merge share. The caller holds a transaction.
-
-export function clearMissingCategory(
-  record: CounterRecord,
-  categories: Category[],
-): CounterRecord {
-  return categories.some(category => category.id === record.categoryId)
-    ? record
-    : { ...record, categoryId: null };
-}
 
 /** Adds a counter that is not stored, with its value, streaks and events as the file has them. */
 export async function importCounter(

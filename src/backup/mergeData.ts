@@ -1,5 +1,4 @@
 import * as v from 'valibot';
-import type { Category } from '../domain/category';
 import type { Counter } from '../domain/counter';
 import { counterFieldsSchema } from '../domain/counterSchema';
 import type { LocalDay } from '../domain/localDay';
@@ -7,7 +6,6 @@ import type { Reminder } from '../domain/reminder';
 import type { TimeContext } from '../domain/timeContext';
 import type { Database } from '../services/Database';
 import { resetToBounds } from '../storage/boundReset';
-import { readCategories, saveCategory } from '../storage/categoryRepository';
 import { readCounters, saveCounter } from '../storage/counterRepository';
 import { mergeStagedEvents } from '../storage/mergeStagedEvents';
 import { forEachWithProgress } from '../storage/progress';
@@ -15,31 +13,10 @@ import { readReminders } from '../storage/reminderRepository';
 import type { ProgressHandler } from '../storage/replayEvents';
 import { readNextSortOrder } from '../storage/sortOrder';
 import type { CounterRecord } from './ImportContent';
-import {
-  clearMissingCategory,
-  importCounter,
-  importReminder,
-} from './importRecords';
+import { importCounter, importReminder } from './importRecords';
+import { mergeCategories } from './mergeCategories';
+import { indexById, isNewer } from './recordVersions';
 import type { StagedCounter, StagedImport } from './stageFile';
-
-interface EditableRecord {
-  id: string;
-  updatedAt: string;
-}
-
-function indexById<Item extends EditableRecord>(
-  records: Item[],
-): Map<string, Item> {
-  return new Map(records.map(record => [record.id, record]));
-}
-
-/** The local record wins a tie. */
-function isNewer(
-  record: EditableRecord,
-  local: EditableRecord | undefined,
-): boolean {
-  return local === undefined || record.updatedAt > local.updatedAt;
-}
 
 /** Takes what the user edits. The tally, the position and the creation fields stay. */
 function applyEdits(local: Counter, record: CounterRecord): Counter {
@@ -84,16 +61,18 @@ async function mergeCounter(
 async function mergeCounters(
   database: Database,
   stagedCounters: StagedCounter[],
+  storedCategoryIds: ReadonlyMap<string | null, string>,
   today: LocalDay,
   onProgress: ProgressHandler,
 ): Promise<void> {
   const localById = indexById(await readCounters(database));
-  const categories = await readCategories(database);
   await forEachWithProgress(
     stagedCounters,
     onProgress,
     async (staged, onCounterProgress) => {
-      const record = clearMissingCategory(staged.record, categories);
+      const categoryId =
+        storedCategoryIds.get(staged.record.categoryId) ?? null;
+      const record = { ...staged.record, categoryId };
       const local = localById.get(record.id);
       if (local) {
         await mergeCounter(
@@ -113,23 +92,6 @@ async function mergeCounters(
       }
     },
   );
-}
-
-/** New categories go last, in the file's order. */
-async function mergeCategories(
-  database: Database,
-  categories: Category[],
-): Promise<void> {
-  const localById = indexById(await readCategories(database));
-  const newerCategories = categories
-    .filter(category => isNewer(category, localById.get(category.id)))
-    .sort((left, right) => left.sortOrder - right.sortOrder);
-  for (const category of newerCategories) {
-    const sortOrder =
-      localById.get(category.id)?.sortOrder ??
-      (await readNextSortOrder(database, 'categories'));
-    await saveCategory(database, { ...category, sortOrder });
-  }
 }
 
 async function mergeReminders(
@@ -152,7 +114,13 @@ export async function mergeData(
   context: TimeContext,
   onProgress: ProgressHandler,
 ): Promise<void> {
-  await mergeCategories(database, categories);
-  await mergeCounters(database, counters, context.today, onProgress);
+  const storedCategoryIds = await mergeCategories(database, categories);
+  await mergeCounters(
+    database,
+    counters,
+    storedCategoryIds,
+    context.today,
+    onProgress,
+  );
   await mergeReminders(database, reminders, context);
 }

@@ -38,9 +38,13 @@ export async function readAllBytes(
   return bytes;
 }
 
-/** Decodes UTF-8 and drops a byte-order mark. */
-export function decodeText(bytes: Uint8Array): string {
-  const decoder = new TextDecoder('utf-8', { fatal: true });
+/** Decodes UTF-8 and drops a byte-order mark. Unless `fatal` is false, it refuses invalid bytes. */
+export function decodeText(
+  bytes: Uint8Array,
+  { fatal } = { fatal: true },
+): string {
+  // eslint-disable-next-line no-restricted-globals -- native/polyfills installs it.
+  const decoder = new TextDecoder('utf-8', { fatal });
   let text = '';
   try {
     // The polyfill for Hermes copies its input into an array of numbers.

@@ -5,7 +5,7 @@ import { parseBetterCounterExport } from './peers/betterCounter';
 import { parseLoopExport } from './peers/loop';
 import { readPeerExport } from './peers/readPeerExport';
 import { readBackup } from './readBackup';
-import { readAllBytes } from './readFile';
+import { decodeText, readAllBytes } from './readFile';
 import { hasSpreadsheetHeader } from './writeSpreadsheet';
 
 const HEAD_BYTE_COUNT = 1024;
@@ -17,9 +17,8 @@ const JSON_START_PATTERN = /^\s*(\{\s*("|\}|$)|\[\s*[{"])/;
 /** Goes by the first bytes, never by the file's name. */
 async function detectSource(file: InputFile): Promise<ImportSource> {
   const byteCount = Math.min(file.byteCount, HEAD_BYTE_COUNT);
-  const head = new TextDecoder().decode(
-    await readAllBytes({ ...file, byteCount }),
-  );
+  const headBytes = await readAllBytes({ ...file, byteCount });
+  const head = decodeText(headBytes, { fatal: false });
   if (head.trim() === '') {
     throw new ImportError('emptyFile');
   }

@@ -1,3 +1,4 @@
+import type { Category } from '../domain/category';
 import type { TimeContext } from '../domain/timeContext';
 import type { Database } from '../services/Database';
 import {
@@ -9,16 +10,22 @@ import { forEachWithProgress, scaleProgress } from '../storage/progress';
 import { removeCounter } from '../storage/removeCounter';
 import type { ProgressHandler } from '../storage/replayEvents';
 import { saveSettings } from '../storage/settingsRepository';
-import {
-  clearMissingCategory,
-  importCounter,
-  importReminder,
-} from './importRecords';
+import type { CounterRecord } from './ImportContent';
+import { importCounter, importReminder } from './importRecords';
 import type { StagedImport } from './stageFile';
 import { forEachStoredCounter } from './storedRecords';
 
 /** The share of the progress bar that deleting takes. */
 const DELETION_FRACTION = 0.3;
+
+function clearMissingCategory(
+  record: CounterRecord,
+  categories: Category[],
+): CounterRecord {
+  return categories.some(category => category.id === record.categoryId)
+    ? record
+    : { ...record, categoryId: null };
+}
 
 async function deleteStoredData(
   database: Database,
