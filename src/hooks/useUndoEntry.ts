@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 import { showToast } from '../components/Toast';
 import type { CounterSummary } from '../domain/counterSummary';
 import { useFormatter } from '../i18n/LocaleProvider';
@@ -26,12 +27,10 @@ export function useUndoEntry(summary: CounterSummary): UndoControls {
   async function undoWithFeedback(store: StateStore): Promise<void> {
     const { value } = await undoLastEntry(store, id);
     playHaptic('tick');
-    showToast({
-      kind: 'success',
-      message: t('detail.undone', {
-        value: formatAmountWithUnit(value, suffix),
-      }),
-    });
+    showToast({ kind: 'success', message: t('detail.undone') });
+    AccessibilityInfo.announceForAccessibility(
+      formatAmountWithUnit(value, suffix),
+    );
   }
 
   return {

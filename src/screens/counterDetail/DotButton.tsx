@@ -13,6 +13,9 @@ import { DotMark } from './DotMark';
 /** The window width, at font scale 1, below which seven labels do not fit in one row. */
 const MIN_SINGLE_ROW_WIDTH = 320;
 
+/** Arabic's short weekday names are whole words, which would touch. */
+const MAX_WEEKDAY_LENGTH = 4;
+
 interface Props {
   dot: StreakDot;
   counter: Counter;
@@ -26,13 +29,21 @@ export function DotButton({ dot, counter, onPress }: Props): ReactElement {
   const { width, fontScale } = useWindowDimensions();
   const { period, periodStart, status, isCurrent } = dot;
 
+  function abbreviateWeekday(): string {
+    const weekday = getWeekday(periodStart);
+    const name = formatWeekday(weekday, 'short');
+    return name.length <= MAX_WEEKDAY_LENGTH
+      ? name
+      : formatWeekday(weekday, 'narrow');
+  }
+
   function describePeriod(): { shortName: string; fullName: string } {
     switch (period) {
       case 'day':
         return isCurrent
-          ? { shortName: t('common.today'), fullName: t('common.today') }
+          ? { shortName: t('detail.todayLabel'), fullName: t('common.today') }
           : {
-              shortName: formatWeekday(getWeekday(periodStart), 'short'),
+              shortName: abbreviateWeekday(),
               fullName: formatDay(periodStart, 'long'),
             };
       case 'week': {

@@ -5,7 +5,7 @@ import type { CounterSummary } from '../../domain/counterSummary';
 import { useCounterText } from '../../hooks/useCounterText';
 import { useCounterScheme } from '../../theme/ThemeProvider';
 import { SPACING } from '../../theme/tokens';
-import { GoalCaption } from './GoalCaption';
+import { GoalBadge } from './GoalBadge';
 import { GoalPulse } from './GoalPulse';
 import { ProgressRing } from './ProgressRing';
 import { MAX_VALUE_FONT_SCALE, StackedValue } from './StackedValue';
@@ -24,7 +24,7 @@ interface Props {
 /** The large value, inside a progress ring if the counter has a goal. */
 export function ValueDisplay({ summary }: Props): ReactElement {
   const { counter, goalProgress } = summary;
-  const { describeActivity } = useCounterText();
+  const { describeActivity, describeGoalProgress } = useCounterText();
   const scheme = useCounterScheme(counter.color);
   const scale = Math.min(useWindowDimensions().fontScale, MAX_VALUE_FONT_SCALE);
   const value = (
@@ -60,8 +60,13 @@ export function ValueDisplay({ summary }: Props): ReactElement {
           color={goalProgress.status === 'exceeded' ? 'danger' : scheme.fill}
         />
         {value}
+        <View style={styles.badge}>
+          <GoalBadge progress={goalProgress} outlineColor="background" />
+        </View>
       </GoalPulse>
-      <GoalCaption progress={goalProgress} />
+      <AppText variant="label" color="textMuted" isCentered>
+        {describeGoalProgress(goalProgress)}
+      </AppText>
     </View>
   );
 }
@@ -74,4 +79,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: RING_STROKE_WIDTH + SPACING.large,
     marginBottom: SPACING.medium,
   },
+  badge: { position: 'absolute', start: 0, end: 0, bottom: -SPACING.tiny },
 });

@@ -5,7 +5,7 @@ import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
 const HEADER_CONTROLS_WIDTH = 4 * MIN_TOUCH_SIZE + SPACING.large;
 
 /** Of the header's typeface, at font scale 1. */
-const AVERAGE_CHARACTER_WIDTH = 11;
+const AVERAGE_CHARACTER_WIDTH = 12;
 
 /** Whether `name` is short enough for one line between the header's buttons. */
 export function useIsNameInHeader(name: string): boolean {

@@ -4,9 +4,10 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { ProgressBar } from '../../components/ProgressBar';
 import type { CounterSummary } from '../../domain/counterSummary';
+import { useCounterText } from '../../hooks/useCounterText';
 import { useCounterScheme } from '../../theme/ThemeProvider';
 import { SPACING } from '../../theme/tokens';
-import { GoalCaption } from '../counterDetail/GoalCaption';
+import { GoalBadge } from '../counterDetail/GoalBadge';
 import { GoalPulse } from '../counterDetail/GoalPulse';
 import { StackedValue } from '../counterDetail/StackedValue';
 
@@ -21,8 +22,10 @@ interface Props {
 export function FullScreenValue({ summary }: Props): ReactElement {
   const { t } = useTranslation();
   const { counter, goalProgress } = summary;
+  const { describeGoalProgress } = useCounterText();
   const scheme = useCounterScheme(counter.color);
   const { height, fontScale } = useWindowDimensions();
+  const hasBadge = goalProgress !== null && goalProgress.status !== 'open';
 
   return (
     <View style={styles.content}>
@@ -43,20 +46,32 @@ export function FullScreenValue({ summary }: Props): ReactElement {
             trackColor={scheme.tint}
             style={styles.progressBar}
           />
-          <GoalCaption progress={goalProgress} />
+          <AppText isCentered isTabular>
+            {describeGoalProgress(goalProgress)}
+          </AppText>
         </View>
       )}
-      {!counter.locked && (
-        <AppText variant="callout" color="textMuted" isCentered>
-          {t('detail.tapAnywhere')}
-        </AppText>
-      )}
+      <View style={styles.message}>
+        {hasBadge && (
+          <GoalBadge
+            progress={goalProgress}
+            outlineColor={scheme.screenBackground}
+          />
+        )}
+        {!hasBadge && !counter.locked && (
+          <AppText variant="callout" color="textMuted" isCentered>
+            {t('detail.tapAnywhere')}
+          </AppText>
+        )}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.large },
-  goal: { gap: SPACING.medium, paddingBottom: SPACING.small },
+  goal: { gap: SPACING.medium },
+  // The minimum height keeps the value still when the badge replaces the hint.
+  message: { minHeight: 40, justifyContent: 'center' },
   progressBar: { alignSelf: 'center', width: 208, height: 10 },
 });

@@ -1,9 +1,9 @@
+/** Every `value` includes the counter's unit. */
 export const detail = {
   fullScreen: 'Full screen',
   tapAnywhere: 'Tap anywhere to count',
   moreActions: 'More actions',
-  /** `value` includes the counter's unit, here and below. */
-  undone: 'Undone. Now at {{value}}',
+  undone: 'Last entry undone',
   lock: {
     lock: 'Lock',
     lockHint: 'Prevents changes by accident',
@@ -34,6 +34,8 @@ export const detail = {
     month_one: 'Longest {{count, number}} month',
     month_other: 'Longest {{count, number}} months',
   },
+  /** The label under today's dot: about 5 characters fit. */
+  todayLabel: 'Today',
   /** Read by screen readers. `period` is a date, `weekOf` or a month. */
   dot: {
     weekOf: 'Week of {{day}}',
