@@ -78,8 +78,8 @@ export default defineConfig(
           mode: 'jsx-only',
           'jsx-attributes': { include: [USER_FACING_NAME] },
           'object-properties': { include: [USER_FACING_NAME] },
-          // The argument of a call, such as a translation key, is not displayed.
-          callees: { exclude: [/./] },
+          // Their arguments are translation keys and format names.
+          callees: { exclude: ['t', 'format\\w+'] },
           'should-validate-template': true,
         },
       ],
