@@ -4,7 +4,7 @@ import { useTheme } from '../../theme/ThemeProvider';
 import { ChartFrame, type TimeChartProps } from './ChartFrame';
 import { buildBarsPath } from './chartPaths';
 import { getValueY } from './plot';
-import { useMeasuredWidth } from './useMeasuredWidth';
+import { usePlot } from './usePlot';
 import { computeValueScale } from './valueScale';
 
 const UNSELECTED_OPACITY = 0.35;
@@ -28,17 +28,14 @@ export function BarChart({
   ...frameProps
 }: Props): ReactElement {
   const { colors } = useTheme();
-  const [width, onLayout] = useMeasuredWidth();
-  const plot = useMemo(
-    () => ({
-      width,
-      bandCount: values.length,
-      scale: computeValueScale(
+  const scale = useMemo(
+    () =>
+      computeValueScale(
         [...values, referenceValue, 0].map(value => value ?? 0),
       ),
-    }),
-    [width, values, referenceValue],
+    [values, referenceValue],
   );
+  const [plot, onLayout] = usePlot(values.length, scale);
   const barsPath = useMemo(
     () => buildBarsPath(plot, values.entries()),
     [plot, values],
@@ -63,7 +60,7 @@ export function BarChart({
         {referenceValue !== undefined && (
           <Line
             p1={{ x: 0, y: getValueY(plot, referenceValue) }}
-            p2={{ x: width, y: getValueY(plot, referenceValue) }}
+            p2={{ x: plot.width, y: getValueY(plot, referenceValue) }}
             color={colors.text}
             style="stroke"
             strokeWidth={1.5}

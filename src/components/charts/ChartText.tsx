@@ -1,5 +1,6 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { TYPOGRAPHY } from '../../theme/tokens';
 import { AppText } from '../AppText';
 
 /** At larger scales the labels would leave no room for the marks. */
@@ -10,14 +11,27 @@ export function useChartFontScale(): number {
   return Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
 }
 
-/** A label of a chart. It is ordinary text, so every script is shaped by the platform. */
-export function ChartText(props: ComponentProps<typeof AppText>): ReactElement {
+/**
+ * A label of a chart. It is ordinary text, so the platform shapes every script.
+ * It scales itself, because labels align with marks only at a known line height.
+ */
+export function ChartText({
+  variant = 'footnote',
+  style,
+  ...textProps
+}: ComponentProps<typeof AppText>): ReactElement {
+  const fontScale = useChartFontScale();
+  const { fontSize, lineHeight } = TYPOGRAPHY[variant];
   return (
     <AppText
-      variant="footnote"
       color="textMuted"
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
-      {...props}
+      {...textProps}
+      variant={variant}
+      allowFontScaling={false}
+      style={[
+        { fontSize: fontSize * fontScale, lineHeight: lineHeight * fontScale },
+        style,
+      ]}
     />
   );
 }

@@ -11,7 +11,7 @@ import {
   getValueY,
   PLOT_HEIGHT,
 } from './plot';
-import { useMeasuredWidth } from './useMeasuredWidth';
+import { usePlot } from './usePlot';
 import { computeLineScale } from './valueScale';
 
 const LINE_WIDTH = 2.5;
@@ -37,15 +37,11 @@ export function LineChart({
   ...frameProps
 }: Props): ReactElement {
   const { colors } = useTheme();
-  const [width, onLayout] = useMeasuredWidth();
-  const plot = useMemo(
-    () => ({
-      width,
-      bandCount: values.length,
-      scale: computeLineScale(values.concat(openingValue)),
-    }),
-    [width, values, openingValue],
+  const scale = useMemo(
+    () => computeLineScale(values.concat(openingValue)),
+    [values, openingValue],
   );
+  const [plot, onLayout] = usePlot(values.length, scale);
   const paths = useMemo(() => {
     const points = getLinePoints(plot, openingValue, values);
     return {

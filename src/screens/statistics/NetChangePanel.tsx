@@ -78,5 +78,6 @@ export function NetChangePanel({
 }
 
 const styles = StyleSheet.create({
+  unitSwitch: { alignSelf: 'center', minWidth: 210, maxWidth: '100%' },
   body: { marginTop: 2, gap: SPACING.medium },
 });

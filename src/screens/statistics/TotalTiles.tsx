@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { FittedNumber } from '../../components/FittedNumber';
 import { Panel } from '../../components/Panel';
@@ -8,6 +8,9 @@ import { useFormatter } from '../../i18n/LocaleProvider';
 import { SPACING } from '../../theme/tokens';
 import type { StatisticsProps } from './StatisticsProps';
 import { useDayText } from './useDayText';
+
+/** Above this font scale, half the screen is too narrow for a label's words. */
+const MAX_TWO_COLUMN_FONT_SCALE = 1.4;
 
 interface TileProps {
   label: string;
@@ -18,10 +21,16 @@ interface TileProps {
 
 function Tile({ label, value, caption }: TileProps): ReactElement {
   const { formatList } = useFormatter();
+  const isFullWidth =
+    useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE;
   const texts =
     caption === undefined ? [label, value] : [label, value, caption];
   return (
-    <Panel accessible aria-label={formatList(texts)} style={styles.tile}>
+    <Panel
+      accessible
+      aria-label={formatList(texts)}
+      style={[styles.tile, isFullWidth && styles.fullWidth]}
+    >
       <View aria-hidden>
         <AppText variant="caption" color="textMuted">
           {label}
@@ -86,5 +95,6 @@ export function TotalTiles({
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.medium },
+  fullWidth: { flexBasis: '100%' },
   tile: { flexGrow: 1, flexBasis: '40%', paddingVertical: SPACING.medium },
 });

@@ -1,0 +1,17 @@
+import { useMemo } from 'react';
+import type { Plot } from './plot';
+import { useMeasuredWidth, type LayoutHandler } from './useMeasuredWidth';
+import type { ValueScale } from './valueScale';
+
+/** A plot as wide as the view that has the handler. */
+export function usePlot(
+  bandCount: number,
+  scale: ValueScale,
+): [plot: Plot, onLayout: LayoutHandler] {
+  const [width, onLayout] = useMeasuredWidth();
+  const plot = useMemo(
+    () => ({ width, bandCount, scale }),
+    [width, bandCount, scale],
+  );
+  return [plot, onLayout];
+}
