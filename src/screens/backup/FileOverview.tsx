@@ -48,8 +48,10 @@ export function FileOverview({ staged }: Props): ReactElement {
         counts={{
           counters: staged.counters.length,
           entries: staged.userEventCount,
-          categories: staged.categories.length,
-          reminders: staged.reminders.length,
+          ...(staged.source === 'fivebar' && {
+            categories: staged.categories.length,
+            reminders: staged.reminders.length,
+          }),
         }}
       />
       {days && (

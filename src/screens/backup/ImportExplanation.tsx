@@ -1,6 +1,6 @@
 import Info from 'lucide-react-native/icons/info';
 import Merge from 'lucide-react-native/icons/merge';
-import Replace from 'lucide-react-native/icons/replace';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StagedImport } from '../../backup/stageFile';
@@ -23,7 +23,7 @@ export function ImportExplanation({ staged }: Props): ReactElement {
           subtitle={t('backup.summary.mergeMessage')}
         />
         <Row
-          icon={Replace}
+          icon={RotateCcw}
           title={t('backup.summary.replace')}
           subtitle={t('backup.summary.replaceMessage')}
         />

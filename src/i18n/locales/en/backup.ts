@@ -37,10 +37,10 @@ export const backup = {
   import: {
     title: 'Import',
     heading: 'Bring in your counters',
-    message: 'You’ll see what’s in the file before anything changes.',
+    message: 'Nothing changes until you’ve seen what’s in the file.',
     sources: 'What you can import',
     sourceTitle: 'Fivebar backup',
-    sourceHint: 'The .json file from Export, on this phone or another',
+    sourceHint: 'The .json file from Export',
     choose: 'Choose a file',
     chooseAnother: 'Choose another file',
     readProgress: 'Reading the file…',

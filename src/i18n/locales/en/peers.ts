@@ -1,11 +1,11 @@
 export const peers = {
   betterCounter: {
     title: 'BetterCounter',
-    hint: 'Its exported .csv file',
+    hint: 'The .csv file that it exports',
   },
   loop: {
     title: 'Loop Habit Tracker',
-    hint: 'The .zip file from “Export as CSV” in its settings',
+    hint: 'The .zip file from “Export as CSV”',
   },
   noticesTitle: 'Good to know',
   mergeMessage:
