@@ -49,7 +49,8 @@ export function useCounterText(): CounterText {
   return {
     describeGoal: ({ kind, period, amount }, unit) =>
       t(`goal.description.${kind}.${period}`, {
-        amount: formatAmountWithUnit(amount, unit),
+        // The user's unit is usually a plural, and has no singular form.
+        amount: formatAmountWithUnit(amount, amount === 1 ? '' : unit),
       }),
     describeGoalProgress: ({ goal, net }) =>
       t(`goal.progress.${goal.kind}.${goal.period}`, {

@@ -2,7 +2,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { Pressable, type PressableProps, StyleSheet, View } from 'react-native';
 import { blendColors } from '../../theme/colorMath';
 import { useCounterScheme } from '../../theme/ThemeProvider';
-import { RADII, SPACING } from '../../theme/tokens';
+import { FLOATING_SHADOW, RADII, SPACING } from '../../theme/tokens';
 import { useIsCardStacked } from './useIsCardStacked';
 
 const PRESSED_TINT_OPACITY = 0.07;
@@ -14,7 +14,7 @@ interface Props {
   bodyProps?: PressableProps;
   /** Outside the body, so a tap that misses a button does not press the body. */
   controls: ReactNode;
-  isHighlighted?: boolean;
+  isDragged?: boolean;
   children: ReactNode;
 }
 
@@ -23,17 +23,19 @@ export function CardFrame({
   color,
   bodyProps,
   controls,
-  isHighlighted = false,
+  isDragged = false,
   children,
 }: Props): ReactElement {
   const { fill, cardBackground, cardBorder } = useCounterScheme(color);
   const [isPressed, setIsPressed] = useState(false);
   const layout = useIsCardStacked() ? stackedLayout : rowLayout;
   const colorStyle = {
-    backgroundColor: isPressed
-      ? blendColors(fill, cardBackground, PRESSED_TINT_OPACITY)
-      : cardBackground,
-    borderColor: isHighlighted ? fill : cardBorder,
+    backgroundColor:
+      isPressed && !isDragged
+        ? blendColors(fill, cardBackground, PRESSED_TINT_OPACITY)
+        : cardBackground,
+    borderColor: isDragged ? fill : cardBorder,
+    boxShadow: isDragged ? FLOATING_SHADOW : undefined,
   };
 
   return (
@@ -61,7 +63,7 @@ const styles = StyleSheet.create({
   body: {
     gap: 2,
     paddingStart: SPACING.large,
-    paddingVertical: 13,
+    paddingVertical: SPACING.medium,
     borderRadius: RADII.card,
   },
 });

@@ -4,9 +4,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { type RowContentProps, RowLayout } from '../../components/RowLayout';
-import { useFormatter } from '../../i18n/LocaleProvider';
 import { SPACING } from '../../theme/tokens';
 import type { FormLayout, SectionName } from './useFormLayout';
+
+const SUMMARY_SEPARATOR = ' · ';
 
 interface Props extends Pick<RowContentProps, 'icon' | 'title' | 'value'> {
   sectionName: SectionName;
@@ -26,10 +27,9 @@ export function CollapsibleSection({
   summaries,
   children,
 }: Props): ReactElement {
-  const { formatList } = useFormatter();
   const isExpanded = layout.expandedSections[sectionName] ?? false;
   const subtitle =
-    formatList(summaries.filter(summary => summary !== false)) || undefined;
+    summaries.filter(Boolean).join(SUMMARY_SEPARATOR) || undefined;
 
   return (
     <View ref={layout.registerView(sectionName)}>

@@ -6,11 +6,8 @@ import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { TextField } from '../../components/TextField';
 import type { CounterFields } from '../../domain/counter';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useAppState, useStateStore } from '../../hooks/useStateStore';
 import type { ScreenProps } from '../../navigation/routes';
-import { createCounter, editCounter } from '../../state/counters';
 import { selectActiveSummaries } from '../../state/selectors';
 import { SPACING } from '../../theme/tokens';
 import { CategoryPicker } from '../categories/CategoryPicker';
@@ -21,6 +18,7 @@ import { createDefaultFields } from './defaultFields';
 import { GoalSection } from './GoalSection';
 import { useCounterForm } from './useCounterForm';
 import { useFormLayout } from './useFormLayout';
+import { useSaveCounter } from './useSaveCounter';
 import { ValueFields } from './ValueFields';
 
 export function CounterEditorScreen({
@@ -46,23 +44,14 @@ export function CounterEditorScreen({
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const layout = useFormLayout(scrollRef, contentRef);
-  const closeEditor = useDiscardGuard(form.isEdited);
-  const { runAction } = useExclusiveAction();
+  const saveCounter = useSaveCounter(form, counterId);
 
-  async function writeFields(): Promise<void> {
-    if (isNew) {
-      await createCounter(store, form.fields);
-    } else if (Object.keys(form.changedFields).length > 0) {
-      await editCounter(store, counterId, form.changedFields);
-    }
-  }
-
-  async function saveForm(): Promise<void> {
-    if (Object.keys(form.errors).length > 0) {
+  function submitForm(): void {
+    if (Object.keys(form.errors).length === 0) {
+      void saveCounter();
+    } else {
       form.showAllErrors();
       layout.revealErrors(form.errors);
-    } else if (await runAction(writeFields)) {
-      closeEditor();
     }
   }
 
@@ -72,9 +61,7 @@ export function CounterEditorScreen({
       closeLabel={t('common.cancel')}
       onClose={() => navigation.goBack()}
       scrollRef={scrollRef}
-      footer={
-        <Button label={t('common.save')} onPress={() => void saveForm()} />
-      }
+      footer={<Button label={t('common.save')} onPress={submitForm} />}
     >
       <View ref={contentRef} collapsable={false} style={styles.form}>
         <CounterPreview fields={form.fields} value={form.displayedValue} />

@@ -16,7 +16,7 @@ interface Props {
 /** The card that `fields` would give. It repeats the form, so screen readers skip it. */
 export function CounterPreview({ fields, value }: Props): ReactElement {
   const { t } = useTranslation();
-  const { formatAmountWithUnit } = useFormatter();
+  const { formatAmount } = useFormatter();
   const name = fields.name || t('editor.previewName');
 
   return (
@@ -28,7 +28,7 @@ export function CounterPreview({ fields, value }: Props): ReactElement {
         <CardHeadline counter={{ ...fields, name }} value={value} />
         <AppText variant="caption" color="textMuted">
           {t('editor.stepCaption', {
-            amount: formatAmountWithUnit(fields.step, fields.suffix),
+            step: formatAmount(fields.step),
           })}
         </AppText>
       </CardFrame>

@@ -11,7 +11,7 @@ import { CardCaption } from './CardCaption';
 interface Props extends Omit<PressableProps, 'children'> {
   summary: CounterSummary;
   controls: ReactElement;
-  isHighlighted: boolean;
+  isDragged: boolean;
 }
 
 /**
@@ -21,7 +21,7 @@ interface Props extends Omit<PressableProps, 'children'> {
 export function CounterCard({
   summary,
   controls,
-  isHighlighted,
+  isDragged,
   ...pressableProps
 }: Props): ReactElement {
   const { t } = useTranslation();
@@ -43,7 +43,7 @@ export function CounterCard({
     <CardFrame
       color={counter.color}
       controls={controls}
-      isHighlighted={isHighlighted}
+      isDragged={isDragged}
       bodyProps={{
         ...pressableProps,
         'aria-label': counter.name,

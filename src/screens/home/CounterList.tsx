@@ -6,9 +6,10 @@ import ReorderableList, {
   type ReorderableListDragEndEvent,
 } from 'react-native-reorderable-list';
 import { scheduleOnRN } from 'react-native-worklets';
+import { useReorder } from '../../hooks/useReorder';
+import { reorderCounters } from '../../state/counters';
 import { DURATIONS, SPACING } from '../../theme/tokens';
 import { CounterListItem } from './CounterListItem';
-import { useCounterOrder } from './useCounterOrder';
 
 /** The list's pan cancels a press once it activates, so it waits for this many points. */
 const DRAG_ACTIVATION_OFFSET = 16;
@@ -41,7 +42,7 @@ export function CounterList({
   bottomPadding,
 }: Props): ReactElement {
   const listRef = useRef<FlatList<string>>(null);
-  const { orderedIds, moveCounter } = useCounterOrder(counterIds);
+  const { orderedItems, moveItem } = useReorder(counterIds, reorderCounters);
   const panGesture = useMemo(
     () =>
       Gesture.Pan().activeOffsetY([
@@ -74,16 +75,16 @@ export function CounterList({
   return (
     <ReorderableList
       ref={listRef}
-      data={orderedIds}
+      data={orderedItems}
       keyExtractor={counterId => counterId}
       renderItem={({ item, index }) => (
         <CounterListItem
           counterId={item}
           index={index}
-          isLast={index === orderedIds.length - 1}
+          isLast={index === orderedItems.length - 1}
           isAdded={item === addedId}
           isReordering={isReordering}
-          onMove={moveCounter}
+          onMove={moveItem}
         />
       )}
       panGesture={panGesture}
@@ -91,7 +92,7 @@ export function CounterList({
       cellAnimations={CELL_ANIMATIONS}
       itemLayoutAnimation={LAYOUT_ANIMATION}
       onDragEnd={handleDragEnd}
-      onReorder={({ from, to }) => moveCounter(from, to)}
+      onReorder={({ from, to }) => moveItem(from, to)}
       onContentSizeChange={scrollToAdded}
       onEndReached={onAddedShown}
       onEndReachedThreshold={0.1}

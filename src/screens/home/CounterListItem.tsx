@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useIsActive, useReorderableDrag } from 'react-native-reorderable-list';
 import { CardStepButtons } from '../../components/counterCard/CardStepButtons';
@@ -10,6 +10,7 @@ import { useCounterSummary } from '../../hooks/useCounterSummary';
 import { useDeleteCounter } from '../../hooks/useDeleteCounter';
 import { useHaptics } from '../../hooks/useHaptics';
 import { useStepCounter } from '../../hooks/useStepCounter';
+import { useFormatter } from '../../i18n/LocaleProvider';
 import { DURATIONS, SPACING } from '../../theme/tokens';
 import { CounterCard } from './CounterCard';
 import { ReorderHandle } from './ReorderHandle';
@@ -38,6 +39,7 @@ export const CounterListItem = memo(function CounterListItem({
   onMove,
 }: Props): ReactElement {
   const { t } = useTranslation();
+  const { formatAmount } = useFormatter();
   const navigation = useNavigation();
   const summary = useCounterSummary(counterId);
   const { applyStep, rejectionCount } = useStepCounter(counterId);
@@ -61,11 +63,18 @@ export const CounterListItem = memo(function CounterListItem({
     dragItem();
   }
 
+  function moveToIndex(toIndex: number): void {
+    onMove(index, toIndex);
+    AccessibilityInfo.announceForAccessibility(
+      t('home.moved', { position: formatAmount(toIndex + 1) }),
+    );
+  }
+
   function runAccessibilityAction(actionName: string): void {
     if (actionName === 'delete') {
       void confirmDelete();
     } else {
-      onMove(index, actionName === 'moveUp' ? index - 1 : index + 1);
+      moveToIndex(actionName === 'moveUp' ? index - 1 : index + 1);
     }
   }
 
@@ -88,7 +97,7 @@ export const CounterListItem = memo(function CounterListItem({
           <CounterCard
             summary={summary}
             controls={controls}
-            isHighlighted={isDragged}
+            isDragged={isDragged}
             onPress={() => navigation.navigate('CounterDetail', { counterId })}
             onLongPress={startDrag}
             accessibilityActions={[

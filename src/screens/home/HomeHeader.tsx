@@ -56,8 +56,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingStart: SPACING.large + SPACING.tiny,
     paddingEnd: SPACING.small,
-    paddingTop: SPACING.medium,
-    paddingBottom: SPACING.small,
+    paddingTop: SPACING.small,
+    paddingBottom: SPACING.tiny,
   },
   titles: { flex: 1 },
 });

@@ -34,7 +34,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   const { isReordering, startReordering, stopReordering } = useReorderMode();
   const canAddCounter = useAppState(selectCanAddCounter);
   const insetPadding = useBottomPadding();
-  const bottomPadding = useIsAdVisible() ? SPACING.large : insetPadding;
+  const bottomPadding = useIsAdVisible() ? SPACING.medium : insetPadding;
   const { fontScale } = useWindowDimensions();
   const buttonClearance = FLOATING_BUTTON_HEIGHT * Math.max(fontScale, 1);
   const categoryId = selectedCategory?.id ?? null;
@@ -56,7 +56,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
 
   return (
     <Screen
-      header={<HomeHeader isReordering={isReordering} />}
+      header={<HomeHeader isReordering={isReordering && hasCounters} />}
       isScrollable={false}
     >
       {(hasCounters || selectedCategory) && (

@@ -49,7 +49,7 @@ export function useVisibleCounters(): VisibleCounters {
     () =>
       store.subscribe((state, previousState) => {
         const counter = findAddedCounter(state, previousState);
-        if (counter) {
+        if (counter && !counter.archived) {
           selectCategory(id => (id === counter.categoryId ? id : null));
           setAddedId(counter.id);
         }

@@ -2,8 +2,7 @@ export const editor = {
   createTitle: 'New counter',
   editTitle: 'Edit counter',
   previewName: 'Your counter',
-  /** `amount` includes the counter's unit. */
-  stepCaption: '{{amount}} a tap',
+  stepCaption: 'Each tap adds {{step}}',
   name: 'Name',
   namePlaceholder: 'What are you counting?',
   color: 'Colour',
@@ -25,7 +24,7 @@ export const editor = {
   step: 'Step',
   unit: 'Unit',
   startValueHint:
-    'The start value is where a reset goes. Changing it keeps the current value.',
+    'The current value stays as it is. A reset returns to the new start value.',
   goal: {
     title: 'Goal',
     kind: 'Kind of goal',
@@ -37,7 +36,7 @@ export const editor = {
     },
     amount: 'Amount',
     period: 'Goal period',
-    periods: { day: 'A day', week: 'A week', month: 'A month' },
+    periods: { day: 'Per day', week: 'Per week', month: 'Per month' },
   },
   startOver: {
     title: 'Start over',
@@ -49,9 +48,9 @@ export const editor = {
     },
     hints: {
       none: 'The value keeps adding up.',
-      day: 'Each day begins at the start value. Your history is kept.',
-      week: 'Each week begins at the start value. Your history is kept.',
-      month: 'Each month begins at the start value. Your history is kept.',
+      day: 'The value resets each day. History is kept.',
+      week: 'The value resets each week. History is kept.',
+      month: 'The value resets each month. History is kept.',
     },
   },
   bounds: {

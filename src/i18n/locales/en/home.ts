@@ -7,6 +7,7 @@ export const home = {
   decrease: 'Decrease {{name}}',
   locked: 'Locked',
   reorderHint: 'Drag the handles to reorder',
+  moved: 'Moved to position {{position}}',
   allCategories: 'All',
   addCategory: 'Add category',
   emptyTitle: 'No counters yet',

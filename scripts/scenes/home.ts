@@ -1,0 +1,95 @@
+import type { Locator, Page } from '@playwright/test';
+import {
+  dragPointer,
+  LONG_PRESS_DURATION,
+  startDrag,
+} from '../../e2e/gestures';
+import type { Scene } from '../screenshots/Scene';
+
+const SWIPE_DISTANCE = 110;
+
+function getCard(page: Page, name: string): Locator {
+  return page.getByRole('button', { name, exact: true });
+}
+
+async function getSwipeDelta(page: Page): Promise<number> {
+  const direction = await page.locator('body').getAttribute('dir');
+  return direction === 'rtl' ? SWIPE_DISTANCE : -SWIPE_DISTANCE;
+}
+
+export const scenes: Scene[] = [
+  { name: 'home-list' },
+  { name: 'home-empty', options: { scenario: 'empty' } },
+  {
+    name: 'home-extremes',
+    options: { scenario: 'extremes', pro: true },
+    height: 1280,
+  },
+  {
+    name: 'home-goal-reached',
+    options: { pro: true },
+    async runSteps({ t, pressControl }) {
+      await pressControl(t('home.increase', { name: 'Water' }));
+      await pressControl(t('home.increase', { name: 'Water' }));
+    },
+  },
+  {
+    name: 'home-locked',
+    options: { pro: true },
+    async runSteps({ t, pressControl }) {
+      await pressControl('Hobbies');
+      await pressControl(t('home.increase', { name: 'Scarf' }));
+    },
+  },
+  {
+    name: 'home-write-failed',
+    async runSteps({ t, pressControl, runDevAction }) {
+      await runDevAction('failWrites');
+      await pressControl(t('home.increase', { name: 'Water' }));
+    },
+  },
+  {
+    name: 'home-swipe',
+    async runSteps({ page }) {
+      await startDrag(getCard(page, 'Push-ups'), {
+        deltaX: await getSwipeDelta(page),
+      });
+    },
+  },
+  {
+    name: 'home-delete',
+    async runSteps({ page, t }) {
+      await dragPointer(getCard(page, 'Water'), {
+        deltaX: await getSwipeDelta(page),
+      });
+      await page.getByText(t('archive.deleteTitle')).waitFor();
+    },
+  },
+  {
+    name: 'home-category-empty',
+    async runSteps({ page, t, pressControl }) {
+      await pressControl('Hobbies');
+      await dragPointer(getCard(page, 'Scarf'), {
+        deltaX: await getSwipeDelta(page),
+      });
+      await pressControl(t('common.delete'));
+      await page.getByText(t('home.emptyCategoryMessage')).waitFor();
+    },
+  },
+  {
+    name: 'home-drag',
+    async runSteps({ page }) {
+      await startDrag(getCard(page, 'Water'), {
+        deltaY: 100,
+        waitBeforeMove: () =>
+          page.getByTestId('reorder-handle-Water').waitFor(),
+      });
+    },
+  },
+  {
+    name: 'home-reorder',
+    async runSteps({ page }) {
+      await getCard(page, 'Water').click({ delay: LONG_PRESS_DURATION });
+    },
+  },
+];
