@@ -53,7 +53,7 @@ describe('creating a counter', () => {
     await pressButton('Goal');
     await selectOption('At most');
     await fillField('Amount', '1,000');
-    await selectOption('Per week');
+    await selectOption('A week');
     await selectOption('Monthly');
     await pressButton('Minimum, maximum and lock');
     await fillField('Minimum', '10');

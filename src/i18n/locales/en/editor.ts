@@ -36,7 +36,7 @@ export const editor = {
     },
     amount: 'Amount',
     period: 'Goal period',
-    periods: { day: 'Per day', week: 'Per week', month: 'Per month' },
+    periods: { day: 'A day', week: 'A week', month: 'A month' },
   },
   startOver: {
     title: 'Start over',
