@@ -50,4 +50,11 @@ export const scenes: Scene[] = [
       );
     },
   },
+  {
+    name: 'categories-picker',
+    async runSteps({ t, pressControl }) {
+      await pressControl(t('home.newCounter'));
+      await pressControl(t('categories.category'));
+    },
+  },
 ];

@@ -23,13 +23,7 @@ export const scenes: Scene[] = [
   {
     name: 'settings-wallpaper-colors',
     options: { actions: ['toggleWallpaper'] },
-    async runSteps(context) {
-      await openSettings(context);
-      await context.pressControl(
-        context.t('settings.wallpaperColors'),
-        'switch',
-      );
-    },
+    runSteps: openSettings,
   },
   {
     name: 'settings-day-start',

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { PixelRatio, StyleSheet, Text, type TextProps } from 'react-native';
 import { useLayoutDirection } from '../i18n/LocaleProvider';
 import { type Color, useColor } from '../theme/ThemeProvider';
 import { type TextVariant, TYPOGRAPHY } from '../theme/tokens';
@@ -23,6 +23,9 @@ export function AppText({
   const resolvedColor = useColor(color);
   // iOS aligns text by its writing direction, not by the layout direction.
   const writingDirection = useLayoutDirection();
+  // Android applies maxFontSizeMultiplier to the font size but not to lineHeight.
+  const isScaleCapped =
+    PixelRatio.getFontScale() > (textProps.maxFontSizeMultiplier ?? Infinity);
   return (
     <Text
       {...textProps}
@@ -31,6 +34,7 @@ export function AppText({
         { color: resolvedColor, writingDirection },
         isCentered && styles.centered,
         isTabular && styles.tabular,
+        isScaleCapped && styles.naturalLineHeight,
         style,
       ]}
     />
@@ -39,5 +43,6 @@ export function AppText({
 
 const styles = StyleSheet.create({
   centered: { textAlign: 'center' },
+  naturalLineHeight: { lineHeight: undefined },
   tabular: { fontVariant: ['tabular-nums'] },
 });

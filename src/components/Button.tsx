@@ -1,15 +1,11 @@
 import type { ReactElement } from 'react';
-import {
-  ActivityIndicator,
-  type StyleProp,
-  StyleSheet,
-  type ViewStyle,
-} from 'react-native';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { useColor } from '../theme/ThemeProvider';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
 import { Icon, type IconComponent } from './Icon';
 import { PressableScale } from './PressableScale';
+import { Spinner } from './Spinner';
 
 const VARIANT_COLORS = {
   primary: { background: 'primary', label: 'onPrimary' },
@@ -61,7 +57,7 @@ export function Button({
         style,
       ]}
     >
-      {isLoading && <ActivityIndicator aria-hidden color={labelColor} />}
+      {isLoading && <Spinner color={labelColor} />}
       {!isLoading && icon && <Icon icon={icon} color={labelColor} />}
       <AppText
         variant="bodyStrong"

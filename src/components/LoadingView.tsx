@@ -1,24 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
-import { useTheme } from '../theme/ThemeProvider';
+import { StyleSheet } from 'react-native';
 import { SPACING } from '../theme/tokens';
+import { Spinner } from './Spinner';
 
 export function LoadingView(): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   return (
-    <ActivityIndicator
-      accessible
-      role="progressbar"
-      aria-label={t('common.loading')}
-      size="large"
-      color={colors.link}
-      style={styles.indicator}
-    />
+    <Spinner label={t('common.loading')} size="large" style={styles.spinner} />
   );
 }
 
 const styles = StyleSheet.create({
-  indicator: { flexGrow: 1, padding: SPACING.huge },
+  spinner: { flexGrow: 1, justifyContent: 'center', padding: SPACING.huge },
 });

@@ -1,11 +1,6 @@
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  AccessibilityInfo,
-  ActivityIndicator,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useFormatter } from '../i18n/LocaleProvider';
 import { useTheme } from '../theme/ThemeProvider';
 import {
@@ -18,6 +13,7 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import { Panel } from './Panel';
 import { ProgressBar } from './ProgressBar';
+import { Spinner } from './Spinner';
 
 interface Props {
   title: string;
@@ -44,7 +40,10 @@ export function ProgressOverlay({
   }, [title]);
 
   return (
-    <View aria-modal style={[StyleSheet.absoluteFill, styles.overlay]}>
+    <View
+      accessibilityViewIsModal
+      style={[StyleSheet.absoluteFill, styles.overlay]}
+    >
       <View
         style={[
           StyleSheet.absoluteFill,
@@ -58,12 +57,7 @@ export function ProgressOverlay({
             {title}
           </AppText>
           {fraction === null ? (
-            <ActivityIndicator
-              accessible
-              role="progressbar"
-              aria-label={title}
-              color={colors.link}
-            />
+            <Spinner label={title} />
           ) : (
             <AppText aria-hidden variant="callout" color="textMuted" isTabular>
               {formatPercent(fraction)}

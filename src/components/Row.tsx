@@ -1,19 +1,14 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  ActivityIndicator,
-  type PressableProps,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { type PressableProps, StyleSheet, View } from 'react-native';
 import { useFormatter } from '../i18n/LocaleProvider';
-import { useTheme } from '../theme/ThemeProvider';
 import { SPACING } from '../theme/tokens';
 import { ForwardIcon } from './directionalIcons';
 import { Icon } from './Icon';
 import { ProBadge } from './ProBadge';
 import { type RowContentProps, RowLayout } from './RowLayout';
+import { Spinner } from './Spinner';
 
 interface Props
   extends
@@ -45,7 +40,6 @@ export function Row({
   ...content
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { formatList } = useFormatter();
   const badge = hasProBadge ? t('common.proBadge') : undefined;
   const details = [content.subtitle, content.value, badge].filter(
@@ -69,7 +63,7 @@ export function Row({
   const row = (
     <RowLayout {...content} pressableProps={pressableProps}>
       {hasProBadge && <ProBadge />}
-      {isLoading && <ActivityIndicator aria-hidden color={colors.textMuted} />}
+      {isLoading && <Spinner color="textMuted" />}
       {isChecked && <Icon icon={Check} color="link" strokeWidth={2.5} />}
       {hasChevron && (
         <View style={styles.chevron}>

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, type PressableProps, StyleSheet, View } from 'react-native';
 import { useTheme } from '../theme/ThemeProvider';
-import { DISABLED_OPACITY, SPACING } from '../theme/tokens';
+import { SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
 import { Icon, type IconComponent } from './Icon';
 
@@ -10,6 +10,9 @@ const TONE_COLORS = {
   link: { icon: 'link', title: 'link' },
   danger: { icon: 'danger', title: 'danger' },
 } as const;
+
+/** A subtitle may say why the row is disabled, so the row as a whole is not dimmed. */
+const DISABLED_COLORS = { icon: 'track', title: 'track' } as const;
 
 export interface RowContentProps {
   title: string;
@@ -21,6 +24,8 @@ export interface RowContentProps {
   leading?: ReactNode;
   tone?: keyof typeof TONE_COLORS;
   isTitleBold?: boolean;
+  /** For a row that stands alone or holds a paragraph. */
+  hasLargePadding?: boolean;
   isDisabled?: boolean;
 }
 
@@ -40,11 +45,14 @@ export function RowLayout({
   leading,
   tone = 'default',
   isTitleBold = false,
+  hasLargePadding = false,
   isDisabled = false,
   pressableProps,
   children,
 }: Props): ReactElement {
   const { colors } = useTheme();
+  const toneColors = isDisabled ? DISABLED_COLORS : TONE_COLORS[tone];
+  const rowStyle = [styles.row, hasLargePadding && styles.largePadding];
   const content = (
     <>
       {leading ??
@@ -53,14 +61,14 @@ export function RowLayout({
             icon={icon}
             size={22}
             strokeWidth={1.8}
-            color={TONE_COLORS[tone].icon}
+            color={toneColors.icon}
           />
         ))}
       <View style={styles.texts}>
         <View style={styles.shrink}>
           <AppText
             variant={isTitleBold ? 'bodyStrong' : 'body'}
-            color={TONE_COLORS[tone].title}
+            color={toneColors.title}
           >
             {title}
           </AppText>
@@ -82,7 +90,7 @@ export function RowLayout({
 
   if (pressableProps === undefined) {
     return (
-      <View accessible style={styles.row}>
+      <View accessible style={rowStyle}>
         {content}
       </View>
     );
@@ -92,9 +100,8 @@ export function RowLayout({
       {...pressableProps}
       disabled={isDisabled}
       style={({ pressed }) => [
-        styles.row,
+        rowStyle,
         pressed && { backgroundColor: colors.surfaceRaised },
-        isDisabled && styles.disabled,
       ]}
     >
       {content}
@@ -111,6 +118,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.large,
     paddingVertical: 10,
   },
+  largePadding: { paddingVertical: SPACING.large },
   texts: {
     flex: 1,
     flexDirection: 'row',
@@ -120,5 +128,4 @@ const styles = StyleSheet.create({
     columnGap: SPACING.medium,
   },
   shrink: { flexShrink: 1, maxWidth: '100%' },
-  disabled: { opacity: DISABLED_OPACITY },
 });

@@ -1,7 +1,12 @@
-import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+  useState,
+} from 'react';
 import {
   KeyboardAvoidingView,
-  ScrollView,
+  type ScrollView,
   type StyleProp,
   StyleSheet,
   View,
@@ -11,6 +16,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { type Color, useColor } from '../theme/ThemeProvider';
 import { MAX_CONTENT_WIDTH, SPACING } from '../theme/tokens';
 import { Divider } from './Divider';
+import { FieldScrollView } from './FieldScrollView';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
 interface Props extends ScreenHeaderProps {
@@ -25,7 +31,7 @@ interface Props extends ScreenHeaderProps {
    * bottom edge; its content applies `useBottomPadding`.
    */
   isScrollable?: boolean;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: RefObject<ScrollView | null>;
   backgroundColor?: Color;
   contentStyle?: StyleProp<ViewStyle>;
   children?: ReactNode;
@@ -69,21 +75,17 @@ export function Screen({
           {header === undefined ? <ScreenHeader {...headerProps} /> : header}
           <Divider style={!(isScrollable && isScrolled) && styles.invisible} />
           {isScrollable ? (
-            <ScrollView
-              ref={scrollRef}
-              keyboardShouldPersistTaps="handled"
-              scrollEventThrottle={16}
-              onScroll={event =>
-                setIsScrolled(event.nativeEvent.contentOffset.y > 0)
-              }
-              contentContainerStyle={[
+            <FieldScrollView
+              scrollRef={scrollRef}
+              onOffsetChange={offset => setIsScrolled(offset > 0)}
+              contentStyle={[
                 styles.scrollContent,
                 { paddingBottom: footer ? SPACING.medium : bottomPadding },
                 contentStyle,
               ]}
             >
               {children}
-            </ScrollView>
+            </FieldScrollView>
           ) : (
             <View style={[styles.fill, contentStyle]}>{children}</View>
           )}
@@ -109,7 +111,6 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
   },
   scrollContent: {
-    flexGrow: 1,
     gap: SPACING.medium,
     paddingHorizontal: SPACING.large,
     paddingTop: SPACING.tiny,

@@ -5,7 +5,7 @@ import { MIN_TOUCH_SIZE, RADII, SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
 import { PressableScale } from './PressableScale';
 
-export interface SegmentOption<Value> {
+interface SegmentOption<Value> {
   value: Value;
   label: string;
 }
@@ -88,9 +88,8 @@ const styles = StyleSheet.create({
   segment: {
     flexGrow: 1,
     justifyContent: 'center',
-    padding: SPACING.tiny,
+    padding: 6,
     borderRadius: RADII.field - SPACING.tiny,
-    // Android drops the radius of a view that gains its background later.
     overflow: 'hidden',
   },
 });

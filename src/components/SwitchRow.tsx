@@ -1,4 +1,6 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { DISABLED_OPACITY } from '../theme/tokens';
 import { type RowContentProps, RowLayout } from './RowLayout';
 import { SwitchIndicator } from './SwitchIndicator';
 
@@ -23,7 +25,13 @@ export function SwitchRow({ isOn, onChange, ...content }: Props): ReactElement {
         onPress: () => onChange(!isOn),
       }}
     >
-      <SwitchIndicator isOn={isOn} />
+      <View style={content.isDisabled && styles.disabled}>
+        <SwitchIndicator isOn={isOn} />
+      </View>
     </RowLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  disabled: { opacity: DISABLED_OPACITY },
+});

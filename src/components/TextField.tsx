@@ -12,6 +12,7 @@ import { useTheme } from '../theme/ThemeProvider';
 import { FONTS, RADII, SPACING, TYPOGRAPHY } from '../theme/tokens';
 import { AppText } from './AppText';
 import { FieldError } from './FieldError';
+import { useFieldReveal } from './FieldScrollView';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   /** Shown above the field, and its accessible name. */
@@ -40,6 +41,7 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const { colors, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const containerRef = useFieldReveal(isFocused);
   // Unlike Text, TextInput does not mirror its alignment.
   const textAlign = useLayoutDirection() === 'rtl' ? 'right' : 'left';
   const validBorderColor = isFocused ? colors.link : colors.border;
@@ -47,7 +49,7 @@ export function TextField({
   const boxShadow = isFocused ? `0 0 0 1px ${borderColor}` : undefined;
 
   return (
-    <View style={[styles.container, style]}>
+    <View ref={containerRef} style={[styles.container, style]}>
       <AppText variant="captionStrong" color="textMuted" style={styles.caption}>
         {label}
       </AppText>

@@ -1,7 +1,7 @@
 /** Upper bounds of advance widths in Inter Bold with tabular figures, in em. */
 const DIGIT_WIDTH = 0.66;
 const SEPARATOR_WIDTH = 0.34;
-const OTHER_WIDTH = 1;
+const OTHER_WIDTH = 1.02;
 
 const DIGIT_OR_SIGN = /[\d\u0660-\u0669+\-−]/;
 const SEPARATOR = /[.,:'’\s\u066B\u066C]/;

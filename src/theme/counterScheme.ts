@@ -26,25 +26,23 @@ export interface CounterScheme {
 /** Keeps an imported colour such as white or black visible on the surface. */
 const MIN_FILL_CONTRAST = { light: 1.5, dark: 3 };
 
-const TINT_OPACITY = 0.18;
+/** The light tint is stronger, to stand out from the grey background too. */
+const TINT_OPACITY = { light: 0.24, dark: 0.18 };
 
 /** `color` is any hex colour. */
 export function createCounterScheme(
   color: string,
   { isDark, colors }: Theme,
 ): CounterScheme {
-  const fill = ensureContrast(
-    color,
-    [colors.surface],
-    MIN_FILL_CONTRAST[isDark ? 'dark' : 'light'],
-  );
+  const mode = isDark ? 'dark' : 'light';
+  const fill = ensureContrast(color, [colors.surface], MIN_FILL_CONTRAST[mode]);
   const cardBackground = blendColors(fill, colors.surface, isDark ? 0.06 : 0);
   const screenBackground = blendColors(
     fill,
     isDark ? colors.background : colors.surface,
     0.07,
   );
-  const tint = blendColors(fill, colors.surface, TINT_OPACITY);
+  const tint = blendColors(fill, colors.surface, TINT_OPACITY[mode]);
   const tintGlyph = blendColors(isDark ? WHITE : BLACK, fill, 0.4);
 
   return {

@@ -7,7 +7,7 @@ export interface Palette {
   surface: string;
   surfaceRaised: string;
   border: string;
-  /** The track of a switch that is off. */
+  /** The track of a switch that is off, and the label of a disabled row. */
   track: string;
   text: string;
   textMuted: string;

@@ -1,4 +1,10 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
 import { useState } from 'react';
 import { renderComponent } from '../../../test/renderComponent';
 import { Button } from '../../components/Button';
@@ -118,6 +124,15 @@ describe('a sheet with a discard guard', () => {
     await pressButton('Keep editing');
 
     expect(screen.getByLabelText('Text')).toHaveDisplayValue('Milk');
+  });
+
+  it('asks before the back button discards typed text', async () => {
+    await renderDialogs(openNoteSheet);
+    await userEvent.paste(screen.getByLabelText('Text'), 'Milk');
+
+    await fireEvent(screen.getByText('Note'), 'requestClose');
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
 
   it('closes after Discard', async () => {

@@ -100,6 +100,25 @@ describe('language', () => {
     expect(device.nextLayoutDirection).toBe('rtl');
   });
 
+  it.each([
+    ['ltr', 1],
+    ['rtl', 0],
+  ] as const)(
+    'shows Arabic laid out %s with %i restart banners',
+    async (layoutDirection, bannerCount) => {
+      const { user, store } = await renderApp({
+        settings: { language: 'ar' },
+        device: { layoutDirection },
+      });
+
+      await user.press(getButton(store.i18n.t('home.settings')));
+
+      expect(
+        screen.queryAllByText(store.i18n.t(RESTART_TITLE_KEY)),
+      ).toHaveLength(bannerCount);
+    },
+  );
+
   it('shows an unsupported stored language as System', async () => {
     const { user } = await openSettings({ settings: { language: 'tlh' } });
 

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../theme/ThemeProvider';
 import { MAX_DIALOG_WIDTH, RADII, SPACING } from '../../theme/tokens';
 import { AppText } from '../AppText';
+import { FieldScrollView } from '../FieldScrollView';
 import { useBottomPadding } from '../Screen';
 import type { OpenDialog } from './dialogStore';
 
@@ -24,11 +25,7 @@ export function AlertFrame({ dialog }: Props): ReactElement {
         },
       ]}
     >
-      <ScrollView
-        alwaysBounceVertical={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-      >
+      <FieldScrollView contentStyle={styles.content}>
         <View style={styles.texts}>
           <AppText role="heading" variant="header">
             {dialog.title}
@@ -40,7 +37,7 @@ export function AlertFrame({ dialog }: Props): ReactElement {
           )}
         </View>
         {dialog.content}
-      </ScrollView>
+      </FieldScrollView>
     </View>
   );
 }

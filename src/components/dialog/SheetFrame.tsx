@@ -1,10 +1,11 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../theme/ThemeProvider';
 import { MAX_CONTENT_WIDTH, RADII, SPACING } from '../../theme/tokens';
 import { AppText } from '../AppText';
+import { FieldScrollView } from '../FieldScrollView';
 import { IconButton } from '../IconButton';
 import { useBottomPadding } from '../Screen';
 import { ScreenHeader } from '../ScreenHeader';
@@ -41,18 +42,14 @@ export function SheetFrame({ dialog, onClose }: Props): ReactElement {
           />
         }
       />
-      <ScrollView
-        alwaysBounceVertical={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.content, { paddingBottom }]}
-      >
+      <FieldScrollView contentStyle={[styles.content, { paddingBottom }]}>
         {dialog.message !== undefined && (
           <AppText variant="callout" color="textMuted" style={styles.message}>
             {dialog.message}
           </AppText>
         )}
         {dialog.content}
-      </ScrollView>
+      </FieldScrollView>
     </View>
   );
 }

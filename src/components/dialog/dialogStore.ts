@@ -6,10 +6,7 @@ export interface DialogOptions<Result> {
   presentation?: 'alert' | 'sheet';
   title: string;
   message?: string;
-  /**
-   * Called once, when the dialog opens. The content renders under
-   * `DialogProvider`, so it keeps its own state and has no navigation context.
-   */
+  /** Called once, when the dialog opens, so the content keeps its own state. */
   renderContent: (close: (result?: Result) => void) => ReactNode;
 }
 

@@ -53,6 +53,7 @@ export function AboutScreen({
             title={t(`settings.about.${name}Title`)}
             subtitle={t(`settings.about.${name}Message`)}
             isTitleBold
+            hasLargePadding
           />
         ))}
       </RowGroup>

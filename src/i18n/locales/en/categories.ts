@@ -3,7 +3,7 @@ export const categories = {
   category: 'Category',
   emptyTitle: 'No categories yet',
   emptyMessage:
-    'Group your counters, such as Health or Hobbies, and see one group at a time.',
+    'Sort your counters into groups, such as Health or Hobbies, and see one at a time.',
   hint: 'Tap a category to rename it. Drag its handle to reorder.',
   counterCount_one: '{{count, number}} counter',
   counterCount_other: '{{count, number}} counters',

@@ -15,7 +15,7 @@ export const settings = {
   haptics: 'Haptics',
   dayStart: 'Day starts at',
   dayStartMessage:
-    'Up late? What you count before this time goes to the day before. Past entries keep their day.',
+    'Up late? Anything counted earlier than this belongs to the day before. Past entries keep their day.',
   midnight: 'Midnight',
   data: 'Your data',
   archive: 'Archive',
