@@ -80,7 +80,7 @@ export const DEV_ACTIONS = {
   eraseData: createScenarioAction('Erase', 'empty'),
 
   failWrites: createFailureAction('Writes', 'write'),
-  failOpenDatabase: createFailureAction('Opening the database', 'openDatabase'),
+  failDatabase: createFailureAction('Reads and writes', 'database'),
   failOpenUrl: createFailureAction('Mail app', 'openUrl'),
 
   succeedPurchase: createPurchaseAction('Success', 'success'),

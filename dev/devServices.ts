@@ -4,7 +4,7 @@ import { createFakeBilling, type FakeBilling } from './fakeBilling';
 import { interceptStatements } from './interceptStatements';
 import { SAMPLE_WALLPAPER_PALETTE } from './sampleWallpaperPalette';
 
-export type FailureName = 'openDatabase' | 'write' | 'openUrl';
+export type FailureName = 'database' | 'write' | 'openUrl';
 
 interface DevSwitches {
   /** Milliseconds added to the platform's clock. */
@@ -32,7 +32,7 @@ export function createDevServices({
   const switches: DevSwitches = {
     clockOffset: 0,
     hasSampleWallpaper: false,
-    failures: { openDatabase: false, write: false, openUrl: false },
+    failures: { database: false, write: false, openUrl: false },
   };
 
   function throwIfFailing(failureName: FailureName): void {
@@ -62,8 +62,8 @@ export function createDevServices({
       },
     },
     async openDatabase() {
-      throwIfFailing('openDatabase');
       return interceptStatements(await openDatabase(), sql => {
+        throwIfFailing('database');
         if (sql === 'COMMIT') {
           throwIfFailing('write');
         }

@@ -98,7 +98,7 @@ export function createFakeNotifier(clock: Clock): FakeNotifier {
       Array.from(triggers.values()).sort(
         (left, right) => left.timestamp - right.timestamp,
       ),
-    fireTrigger(id = notifier.getTriggers()[0]?.id) {
+    fireTrigger(id = notifier.getTriggers()[0]?.id ?? '') {
       const trigger = triggers.get(id);
       if (trigger === undefined) {
         throw new Error(`No pending trigger has id ${id}`);

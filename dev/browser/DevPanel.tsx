@@ -1,5 +1,6 @@
 import { useReducer, type ReactElement } from 'react';
 import { createPortal } from 'react-dom';
+import { useStore } from 'zustand';
 import {
   PREVIEW_ACTIONS,
   type PreviewAction,
@@ -21,6 +22,8 @@ function showPopover(element: HTMLElement | null): void {
 }
 
 export function DevPanel({ context }: Props): ReactElement {
+  // A purchase in the app changes the fake store's switches too.
+  useStore(context.store, state => state.entitlement);
   const [, rerender] = useReducer((renderCount: number) => renderCount + 1, 0);
 
   async function runAction(action: PreviewAction): Promise<void> {
