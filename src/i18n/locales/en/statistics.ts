@@ -7,7 +7,7 @@ export const statistics = {
   dayRange: '{{firstDay}} – {{lastDay}}',
   locked: {
     title: 'Statistics are part of Pro',
-    message: 'Charts, trends, a calendar and the history of every entry.',
+    message: 'Charts, trends, a calendar and your full history.',
     action: 'Unlock with Pro',
   },
   empty: {
