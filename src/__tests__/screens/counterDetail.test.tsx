@@ -255,7 +255,7 @@ describe('the menu', () => {
     ['Reset', '2 glasses'],
     ['Cancel', '9 glasses'],
   ])(
-    'leaves the value, after "%s" in the reset question, at %s',
+    'answers "%s" in the reset question with %s',
     async (answer, expectedValue) => {
       await renderDetail({ startValue: 2, value: 9 });
       await chooseMenuAction('Reset to start value');

@@ -9,7 +9,7 @@ import type { EntryTime } from '../../domain/entryTime';
 import { useFormatter } from '../../i18n/LocaleProvider';
 import { useCounterScheme } from '../../theme/ThemeProvider';
 import { RADII } from '../../theme/tokens';
-import { useEntryDayText } from './useEntryDayText';
+import { useDayText } from '../statistics/useDayText';
 
 interface Props {
   counter: Counter;
@@ -26,7 +26,7 @@ export function EntryPreview({
   const { t } = useTranslation();
   const { formatSignedAmount, formatTime } = useFormatter();
   const scheme = useCounterScheme(counter.color);
-  const day = useEntryDayText(entryTime.day);
+  const day = useDayText().describeDay(entryTime.day);
 
   return (
     <Panel

@@ -10,7 +10,7 @@ import { addDays, getDayStartTime } from '../../domain/localDay';
 import { useAppState, useServices } from '../../hooks/useStateStore';
 import { useFormatter } from '../../i18n/LocaleProvider';
 import { SPACING } from '../../theme/tokens';
-import { useEntryDayText } from './useEntryDayText';
+import { useDayText } from '../statistics/useDayText';
 
 interface Props {
   entryTime: EntryTime;
@@ -34,7 +34,7 @@ export function EntryTimeFields({
   const dayStartTime = useAppState(state =>
     getDayStartTime(state.settings.dayStartHour),
   );
-  const dayText = useEntryDayText(entryTime.day);
+  const dayText = useDayText().describeDay(entryTime.day);
   const timeText = formatTime(entryTime.time);
 
   return (

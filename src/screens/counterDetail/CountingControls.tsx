@@ -7,6 +7,8 @@ import { useStepCounter } from '../../hooks/useStepCounter';
 import { SPACING } from '../../theme/tokens';
 import { ValueDisplay } from './ValueDisplay';
 
+const STEP_KINDS = ['dec', 'inc'] as const;
+
 interface Props {
   summary: CounterSummary;
 }
@@ -21,7 +23,7 @@ export function CountingControls({ summary }: Props): ReactElement {
         <ValueDisplay summary={summary} />
       </Shake>
       <View style={styles.buttons}>
-        {(['dec', 'inc'] as const).map(kind => (
+        {STEP_KINDS.map(kind => (
           <StepButton
             key={kind}
             kind={kind}
