@@ -82,7 +82,7 @@ export interface Formatter {
   formatList: (items: readonly string[]) => string;
 }
 
-/** Android and iOS round ties differently, so `Intl` gets rounded input. */
+/** Rounds ties away from zero. `Intl` rounds them differently on Android and iOS. */
 function roundToHundredths(value: number): number {
   // Adding 0 turns -0 into 0.
   return (Math.sign(value) * Math.round(Math.abs(value) * 100)) / 100 + 0;

@@ -36,7 +36,7 @@ export function LanguageScreen({
       await confirm({
         title: i18n.t('settings.restartTitle'),
         message: i18n.t('settings.restartMessage'),
-        confirmLabel: i18n.t('common.close'),
+        confirmLabel: i18n.t('common.ok'),
         cancelLabel: null,
       });
     }

@@ -7,6 +7,7 @@ export const common = {
   delete: 'Delete',
   done: 'Done',
   edit: 'Edit',
+  ok: 'OK',
   retry: 'Retry',
   save: 'Save',
   undo: 'Undo',
