@@ -131,6 +131,11 @@ it.each([
     'Tea, green,1767268800000,1767355200000\n"Say ""hi""",1767268800000,,\nUnused,,,\n,,,\n',
   ],
   ['semicolons', EXPORT_TEXT.replaceAll(',', ';')],
+  ['a delimiter hint', `sep=,\n${EXPORT_TEXT}`],
+  [
+    'a name joined in one cell',
+    EXPORT_TEXT.replace('Tea, green', '"Tea, green",'),
+  ],
   ['tabs', EXPORT_TEXT.replaceAll(',', '\t')],
   [
     'quoted fields',
@@ -159,10 +164,11 @@ it.each([
 
 it.each([
   'Coffee,1767268800000,soon',
-  'Coffee,1767268800000x',
+  'Coffee,at 1767268800000',
+  '\0,1767268800000',
   'Coffee,1767268800000000',
   ',1767268800000',
-])('names the invalid row %s', async row => {
+])('names the invalid row %j', async row => {
   await expect(
     importIntoEmptyStore(`Tea,1767268800000\n${row}\n`, 'merge'),
   ).rejects.toMatchObject({

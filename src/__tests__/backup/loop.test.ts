@@ -170,6 +170,16 @@ it.each([
   },
 );
 
+it('reads mixed line endings', async () => {
+  const content = buildExport({}, [
+    '2027-01-07,2,\r',
+    '2027-01-06,2,',
+    '2027-01-05,2,\r',
+  ]);
+
+  expect((await importIntoEmptyStore(content, 'merge')).events).toHaveLength(3);
+});
+
 it('imports a habit that has no directory with no events', async () => {
   const { counters } = await importIntoEmptyStore(
     buildZip({ 'Habits.csv': buildHabitsCsv([{}]) }),

@@ -16,6 +16,7 @@ import {
   userActionsArbitrary,
 } from '../../../test/userActions';
 import { clampToBounds } from '../../domain/bounds';
+import { loadState } from '../../state/loadState';
 
 const PARAMETERS = { seed: 20270108, numRuns: 60 };
 
@@ -65,8 +66,17 @@ async function readSharedData(phone: TestStore) {
   return { valueById, events, dailyTotals, reminders };
 }
 
+function listOutOfBoundsSummaries(phone: TestStore) {
+  return listSummaries(phone).filter(
+    ({ value, counter }) => value !== clampToBounds(value, counter),
+  );
+}
+
 it('restores every record with an export and Replace all', async () => {
   await assertForDivergedPhones(async (first, second) => {
+    // A date that moves back can reopen a period outside the bounds, which an import repairs.
+    await loadState(first.store);
+    fc.pre(listOutOfBoundsSummaries(first).length === 0);
     const expectedData = await readStoredData(first);
     const backup = await exportText(first);
     await importContent(first, await exportText(second), 'replace');
@@ -112,10 +122,7 @@ it.each(['merge', 'replace'] as const)(
     await assertForDivergedPhones(async (first, second) => {
       await importContent(first, await exportText(second), mode);
 
-      const summaries = listSummaries(first);
-      expect(summaries.map(({ value }) => value)).toEqual(
-        summaries.map(({ value, counter }) => clampToBounds(value, counter)),
-      );
+      expect(listOutOfBoundsSummaries(first)).toEqual([]);
     });
   },
 );

@@ -2,6 +2,7 @@ import Papa from 'papaparse';
 import { isStorableTimestamp } from '../fieldSchemas';
 import { ImportError } from '../ImportError';
 import { decodeText } from '../readFile';
+import { normalizeText } from './normalizeText';
 import type { PeerCounter, PeerExport } from './PeerExport';
 
 // BetterCounter writes one row for each counter: its name, then the timestamp of
@@ -12,6 +13,13 @@ import type { PeerCounter, PeerExport } from './PeerExport';
 const TIMESTAMP_PATTERN = /^\s*\d{12,}\s*$/;
 const INTEGER_PATTERN = /^\s*-?\d+\s*$/;
 const DELIMITER_PATTERN = /([,;\t]) *"?\d{12}/;
+const EMBEDDED_TIMESTAMP_PATTERN = /\d{12}/;
+
+/** Excel's optional first line. */
+const DELIMITER_HINT_PATTERN = /^sep=.$/m;
+
+/** An escaped quote, or a quoted field that holds a delimiter. */
+const CSV_QUOTING_PATTERN = /""|(^|[,;\t])"[^",;\t]*[,;\t][^"]*"/;
 
 /** `1.76727E+12`, `1767268800000.00` or `1,767,268,800,000` after a delimiter. */
 const REFORMATTED_TIMESTAMP_PATTERN =
@@ -21,11 +29,11 @@ const REFORMATTED_TIMESTAMP_PATTERN =
 const ROUNDED_TIMESTAMP_UNIT = 10_000_000;
 const MIN_ROUNDED_ENTRY_COUNT = 3;
 
-/** Quotes are part of a name unless every row starts with one or a name has an escaped one. */
+/** Quotes are part of a name unless every row starts with one or a field needs them. */
 function hasCsvQuoting(lines: string[]): boolean {
   return (
     lines.every(line => /^("|[\s,;]*$)/.test(line)) ||
-    lines.some(line => line.includes('""'))
+    lines.some(line => CSV_QUOTING_PATTERN.test(line))
   );
 }
 
@@ -61,12 +69,14 @@ function findNameEnd(fields: string[]): number {
 
 function parseRow(fields: string[], rowNumber: number): PeerCounter {
   const nameEnd = findNameEnd(fields);
-  const name = fields.slice(0, nameEnd).join(',').trim();
+  const nameFields = dropPadding(fields.slice(0, nameEnd));
+  const name = normalizeText(nameFields.join(','));
   const timestamps = fields
     .slice(nameEnd)
     .map(field => (INTEGER_PATTERN.test(field) ? Number(field) : NaN));
   const hasMalformedTimestamp =
-    DELIMITER_PATTERN.test(name) || !timestamps.every(isStorableTimestamp);
+    nameFields.slice(1).some(field => EMBEDDED_TIMESTAMP_PATTERN.test(field)) ||
+    !timestamps.every(isStorableTimestamp);
   if (name === '' || hasMalformedTimestamp) {
     throw new ImportError('invalidBetterCounterRow', { rowNumber });
   }
@@ -95,7 +105,7 @@ export function parseBetterCounterExport(bytes: Uint8Array): PeerExport {
     throw new ImportError('unknownFormat');
   }
 
-  const lines = text.split(/\r\n|\r|\n/);
+  const lines = text.replace(DELIMITER_HINT_PATTERN, '').split(/\r\n|\r|\n/);
   const isQuoted = hasCsvQuoting(lines);
   const counters = lines.flatMap((line, index) => {
     const fields = dropPadding(splitLine(line, delimiter, isQuoted));

@@ -2,6 +2,7 @@ import { unzipSync, type Unzipped } from 'fflate';
 import Papa from 'papaparse';
 import { ImportError } from '../ImportError';
 import { decodeText } from '../readFile';
+import { normalizeText } from './normalizeText';
 import { MAX_PEER_BYTE_COUNT } from './PeerExport';
 
 const HABITS_FILE_NAME = 'Habits.csv';
@@ -40,10 +41,11 @@ function extractFiles(bytes: Uint8Array): Unzipped {
 }
 
 function parseCsvFile(path: string, bytes: Uint8Array): CsvFile {
-  const { data, errors } = Papa.parse<string[]>(decodeText(bytes), {
+  const text = decodeText(bytes).replace(/\r\n?/g, '\n');
+  const { data, errors } = Papa.parse<string[]>(text, {
     delimitersToGuess: [',', ';', '\t'],
     skipEmptyLines: 'greedy',
-    transform: field => field.trim(),
+    transform: normalizeText,
   });
   // An unclosed quote would swallow the rows after it.
   const quoteError = errors.find(error => error.type === 'Quotes');
