@@ -25,12 +25,15 @@ export function assertWithinBounds(
   }
 }
 
-/** Whether `value` is at the bound that a step of `kind` moves towards. */
+/**
+ * Whether `value` is at or past the bound that a step of `kind` moves towards.
+ * It can be past it when the date moves back into a period that had other bounds.
+ */
 export function isAtBound(
   value: number,
   counter: OptionalBounds,
   kind: StepKind,
 ): boolean {
   const { min, max } = getBounds(counter);
-  return value === (kind === 'inc' ? max : min);
+  return kind === 'inc' ? value >= max : value <= min;
 }

@@ -1,4 +1,4 @@
-import { countDaysBetween, type LocalDay } from './localDay';
+import { addDays, countDaysBetween, type LocalDay } from './localDay';
 import { getLatestValidDay } from './period';
 
 export interface Streak {
@@ -31,16 +31,48 @@ export function extendStreak(streak: Streak, day: LocalDay): Streak {
 }
 
 /** `activeDays` is ascending. Days recorded on a wrong clock are ignored. */
-export function computeStreak(activeDays: LocalDay[], today: LocalDay): Streak {
+export function computeStreak(
+  activeDays: LocalDay[],
+  today: LocalDay,
+  initialStreak = EMPTY_STREAK,
+): Streak {
   const latestValidDay = getLatestValidDay(today);
   return activeDays
     .filter(day => day <= latestValidDay)
-    .reduce(extendStreak, EMPTY_STREAK);
+    .reduce(extendStreak, initialStreak);
 }
 
 /**
- * The streak after the active days changed. A stored `longestStreak` above
- * what `previousActiveDays` supported, such as an imported one, is kept.
+ * The start of the stored run that `activeDays` does not account for, as after
+ * importing a streak without its events.
+ */
+function getUnrecordedStreak(
+  { currentStreak, lastActiveDate }: Streak,
+  activeDays: LocalDay[],
+  today: LocalDay,
+): Streak {
+  if (lastActiveDate === null || lastActiveDate > getLatestValidDay(today)) {
+    return EMPTY_STREAK;
+  }
+  const recorded = computeStreak(
+    activeDays.filter(day => day <= lastActiveDate),
+    today,
+  );
+  const recordedLength =
+    recorded.lastActiveDate === lastActiveDate ? recorded.currentStreak : 0;
+  const length = currentStreak - recordedLength;
+  return length <= 0
+    ? EMPTY_STREAK
+    : {
+        currentStreak: length,
+        longestStreak: length,
+        lastActiveDate: addDays(lastActiveDate, -recordedLength),
+      };
+}
+
+/**
+ * The streak after the active days changed. What `stored` has beyond what
+ * `previousActiveDays` supported, such as an imported length, is kept.
  */
 export function rebuildStreak(
   stored: Streak,
@@ -48,11 +80,12 @@ export function rebuildStreak(
   activeDays: LocalDay[],
   today: LocalDay,
 ): Streak {
-  const rebuilt = computeStreak(activeDays, today);
+  const unrecorded = getUnrecordedStreak(stored, previousActiveDays, today);
+  const rebuilt = computeStreak(activeDays, today, unrecorded);
   const isLongestKept =
     stored.longestStreak > rebuilt.longestStreak &&
     stored.longestStreak >
-      computeStreak(previousActiveDays, today).longestStreak;
+      computeStreak(previousActiveDays, today, unrecorded).longestStreak;
   return isLongestKept
     ? { ...rebuilt, longestStreak: stored.longestStreak }
     : rebuilt;

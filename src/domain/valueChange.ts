@@ -1,5 +1,5 @@
 import { roundAmount } from './amount';
-import { clampToBounds } from './bounds';
+import { clampToBounds, isAtBound } from './bounds';
 import type { Counter } from './counter';
 import type { StepKind, ValueChange } from './countEvent';
 import { RejectionError } from './RejectionError';
@@ -19,13 +19,16 @@ export function computeStepChange(
   kind: StepKind,
 ): ValueChange {
   const { value, step } = counter;
+  if (isAtBound(value, counter, kind)) {
+    throw new RejectionError(
+      kind === 'inc' ? 'atMax' : 'atMin',
+      clampToBounds(value, counter),
+    );
+  }
   const valueAfter = clampToBounds(
     roundAmount(kind === 'inc' ? value + step : value - step),
     counter,
   );
-  if (valueAfter === value) {
-    throw new RejectionError(kind === 'inc' ? 'atMax' : 'atMin', value);
-  }
   return { kind, delta: roundAmount(valueAfter - value), valueAfter };
 }
 

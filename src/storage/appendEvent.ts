@@ -1,12 +1,33 @@
 import { getPendingResetDay } from '../domain/autoReset';
 import type { Counter } from '../domain/counter';
 import { isActiveEvent, type ValueChange } from '../domain/countEvent';
-import { extendStreak } from '../domain/streak';
+import { ALL_DAYS, type LocalDay } from '../domain/localDay';
+import { computeStreak, extendStreak, type Streak } from '../domain/streak';
 import type { TimeContext } from '../domain/timeContext';
 import { createUserEvent } from '../domain/userEvent';
 import type { Database } from '../services/Database';
+import { readActiveDays } from './dailyTotalRepository';
 import { insertEvents } from './eventRepository';
 import { buildPeriodReset } from './periodReset';
+
+/** The streak after an active event was inserted for `today`. */
+async function readExtendedStreak(
+  database: Database,
+  counter: Counter,
+  today: LocalDay,
+): Promise<Streak> {
+  const streak = extendStreak(counter, today);
+  if (streak.lastActiveDate === today) {
+    return streak;
+  }
+  // The date moved back, so `today` may be the missed day before the stored run.
+  const activeDays = await readActiveDays(database, counter.id, ALL_DAYS);
+  const recorded = computeStreak(activeDays, today);
+  return {
+    ...(recorded.currentStreak > streak.currentStreak ? recorded : streak),
+    longestStreak: Math.max(recorded.longestStreak, streak.longestStreak),
+  };
+}
 
 /**
  * Logs `change`, computed from the displayed value, as the counter's last
@@ -42,9 +63,12 @@ export async function appendEvent(
     context,
   );
   await insertEvents(database, [event]);
+  const streak = isActiveEvent(event)
+    ? await readExtendedStreak(database, counter, event.localDay)
+    : null;
   return {
     ...counter,
-    ...(isActiveEvent(event) ? extendStreak(counter, event.localDay) : null),
+    ...streak,
     value: event.valueAfter,
     lastSortKey: event.sortKey,
     lastEventDay: event.localDay,

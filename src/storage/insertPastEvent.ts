@@ -1,4 +1,4 @@
-import { getAutoResetRange } from '../domain/autoReset';
+import { getAutoResetRange, getPendingResetDay } from '../domain/autoReset';
 import type { Counter } from '../domain/counter';
 import { getNextSortKey, type CountEvent } from '../domain/countEvent';
 import { addDays, type DayRange } from '../domain/localDay';
@@ -12,6 +12,7 @@ import {
   readEventsAfter,
   readEventsBefore,
 } from './eventRepository';
+import { readPastSortKey } from './pastSortKey';
 import { buildPeriodReset, findPeriodReset } from './periodReset';
 import { replayEvents, type ProgressHandler } from './replayEvents';
 
@@ -22,31 +23,42 @@ export interface PastEntry {
 }
 
 /**
- * `timestamp`, or just before the next period's reset if that is earlier, as
+ * `sortKey`, or just before the next period's reset if that is earlier, as
  * it can be when the reset was logged in another time zone.
  */
 async function limitSortKey(
   database: Database,
   counter: Counter,
   period: DayRange,
-  timestamp: number,
+  sortKey: number,
 ): Promise<number> {
   const nextReset = await findPeriodReset(
     database,
     counter,
     addDays(period.lastDay, 1),
   );
-  return nextReset ? Math.min(timestamp, nextReset.sortKey - 1) : timestamp;
+  return nextReset ? Math.min(sortKey, nextReset.sortKey - 1) : sortKey;
 }
 
-/** The reset that must precede an entry at `sortKey` if it is the first of `period`. */
+/** The reset that must precede an entry at `timestamp` if it is the first of `period`. */
 async function buildMissingReset(
   database: Database,
   counter: Counter,
   period: DayRange,
-  sortKey: number,
+  timestamp: number,
   context: TimeContext,
 ): Promise<CountEvent | null> {
+  // Today's period starts after every stored event, whatever their timestamps.
+  if (period.firstDay === getPendingResetDay(counter, context)) {
+    return buildPeriodReset(
+      database,
+      counter,
+      period.firstDay,
+      counter.lastSortKey,
+      context,
+    );
+  }
+  const sortKey = await limitSortKey(database, counter, period, timestamp);
   const position = { sortKey, id: '' };
   const totals = await readDailyTotals(database, counter.id, period);
   const [nextEvent] = await readEventsAfter(database, counter.id, position, 1);
@@ -77,32 +89,35 @@ async function positionEvent(
   counter: Counter,
   event: CountEvent,
   context: TimeContext,
-): Promise<{ event: CountEvent; newReset: CountEvent | null }> {
+): Promise<{ sortKey: number; newReset: CountEvent | null }> {
   const period = getAutoResetRange(
     counter,
     event.localDay,
     context.firstWeekday,
   );
+  const pastSortKey = await readPastSortKey(database, event, context.timestamp);
   if (period === null) {
-    return { event, newReset: null };
+    return { sortKey: pastSortKey, newReset: null };
   }
-  const limitedSortKey = await limitSortKey(
-    database,
-    counter,
-    period,
-    event.timestamp,
-  );
   const newReset = await buildMissingReset(
     database,
     counter,
     period,
-    limitedSortKey,
+    event.timestamp,
     context,
   );
   const reset =
     newReset ?? (await findPeriodReset(database, counter, period.firstDay));
-  const sortKey = getNextSortKey(reset?.sortKey ?? null, limitedSortKey);
-  return { event: { ...event, sortKey }, newReset };
+  const limitedSortKey = await limitSortKey(
+    database,
+    counter,
+    period,
+    newReset ? event.timestamp : pastSortKey,
+  );
+  return {
+    sortKey: getNextSortKey(reset?.sortKey ?? null, limitedSortKey),
+    newReset,
+  };
 }
 
 /** Logs an entry at its own time. The caller holds a transaction and saves the returned counter. */
@@ -119,12 +134,13 @@ export async function insertPastEvent(
     { counterId: counter.id, change, timestamp, previousSortKey: null },
     context,
   );
-  const { event, newReset } = await positionEvent(
+  const { sortKey, newReset } = await positionEvent(
     database,
     counter,
     draftEvent,
     context,
   );
+  const event = { ...draftEvent, sortKey };
   const firstEvent = newReset ?? event;
   return replayEvents(
     database,

@@ -1,6 +1,6 @@
 import type { Counter } from '../domain/counter';
 import type { CountEvent } from '../domain/countEvent';
-import type { LocalDay } from '../domain/localDay';
+import { getEarlierDay, type LocalDay } from '../domain/localDay';
 import type { Database } from '../services/Database';
 import {
   deleteEventRow,
@@ -56,7 +56,11 @@ export async function removeEvent(
       },
       firstSortKey: firstEvent.sortKey,
       lastSortKey: event.sortKey,
-      days: { firstDay: firstEvent.localDay, lastDay: event.localDay },
+      days: {
+        // After the date moved back, the reset's day is the later one.
+        firstDay: getEarlierDay(firstEvent.localDay, event.localDay),
+        lastDay: event.localDay,
+      },
       onProgress,
     },
     today,
