@@ -11,14 +11,19 @@ interface CliConfiguration {
   dependencies: Record<string, { platforms: Record<Platform, object | null> }>;
 }
 
+function hasNativeCode(packageName: string): boolean {
+  const directory = path.join(PROJECT_DIRECTORY, 'node_modules', packageName);
+  return readdirSync(directory).some(
+    entry => entry === 'android' || entry.endsWith('.podspec'),
+  );
+}
+
 function listNativeDependencies(): string[] {
   const { dependencies } = JSON.parse(
     readFileSync(path.join(PROJECT_DIRECTORY, 'package.json'), 'utf8'),
   ) as { dependencies: Record<string, string> };
-  return Object.keys(dependencies).filter(name =>
-    readdirSync(path.join(PROJECT_DIRECTORY, 'node_modules', name)).some(
-      entry => entry === 'android' || entry.endsWith('.podspec'),
-    ),
+  return Object.keys(dependencies).filter(
+    name => name !== 'react-native' && hasNativeCode(name),
   );
 }
 

@@ -84,6 +84,7 @@ export function checkBundle(
     '--minify=false',
     '--entry-file=index.js',
     `--platform=${platform}`,
+    `--assets-dest=${outputDirectory}`,
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`,
   ]);
