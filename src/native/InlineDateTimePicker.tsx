@@ -34,5 +34,5 @@ export function InlineDateTimePicker(props: DateTimePickerProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  picker: { alignSelf: 'center' },
+  picker: { alignSelf: 'center', maxWidth: '100%' },
 });
