@@ -63,8 +63,8 @@ async function openScreen(
   { t, pressControl }: SceneContext,
   screenKey: 'export' | 'import',
 ): Promise<void> {
-  await pressControl(t('home.settings'));
-  await pressControl(t(`settings.${screenKey}`));
+  await pressControl(t('settings.title'));
+  await pressControl(t(`backup.${screenKey}.title`));
 }
 
 async function pickFile(

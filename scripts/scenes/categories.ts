@@ -46,14 +46,14 @@ export const scenes: Scene[] = [
     async runSteps(context) {
       await openCategories(context);
       await context.pressControl(
-        context.t('categories.deleteLabel', { name: 'Fitness' }),
+        context.t('common.deleteItem', { name: 'Fitness' }),
       );
     },
   },
   {
     name: 'categories-picker',
     async runSteps({ t, pressControl }) {
-      await pressControl(t('home.newCounter'));
+      await pressControl(t('editor.createTitle'));
       await pressControl(t('categories.category'));
     },
   },

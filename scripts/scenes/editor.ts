@@ -5,7 +5,7 @@ async function fillNewCounter({
   pressControl,
   fillField,
 }: SceneContext): Promise<void> {
-  await pressControl(t('home.newCounter'));
+  await pressControl(t('editor.createTitle'));
   await fillField(t('editor.name'), 'Bench press');
   await fillField(t('editor.step'), '2.5');
   await fillField(t('editor.unit'), 'kg');
@@ -15,7 +15,7 @@ export const scenes: Scene[] = [
   {
     name: 'editor-new',
     async runSteps({ t, pressControl }) {
-      await pressControl(t('home.newCounter'));
+      await pressControl(t('editor.createTitle'));
     },
   },
   { name: 'editor-filled', runSteps: fillNewCounter },
@@ -51,7 +51,7 @@ export const scenes: Scene[] = [
     name: 'editor-errors',
     height: 1280,
     async runSteps({ t, pressControl, fillField }) {
-      await pressControl(t('home.newCounter'));
+      await pressControl(t('editor.createTitle'));
       await fillField(t('editor.startValue'), '0.1234');
       await fillField(t('editor.step'), '0');
       await fillField(t('editor.unit'), 'repetitions');

@@ -62,7 +62,7 @@ export const scenes: Scene[] = [
       await dragPointer(getCard(page, 'Water'), {
         deltaX: await getSwipeDelta(page),
       });
-      await page.getByText(t('archive.deleteTitle')).waitFor();
+      await page.getByText(t('common.deleteCounterTitle')).waitFor();
     },
   },
   {

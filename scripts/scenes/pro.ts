@@ -1,7 +1,7 @@
 import type { Scene, SceneContext } from '../screenshots/Scene';
 
 async function openPaywall({ t, pressControl }: SceneContext): Promise<void> {
-  await pressControl(t('home.settings'));
+  await pressControl(t('settings.title'));
   await pressControl(t('pro.upgrade'));
 }
 
@@ -11,8 +11,8 @@ async function buyPro(context: SceneContext): Promise<void> {
 }
 
 async function openArchive({ t, pressControl }: SceneContext): Promise<void> {
-  await pressControl(t('home.settings'));
-  await pressControl(t('settings.archive'));
+  await pressControl(t('settings.title'));
+  await pressControl(t('archive.title'));
 }
 
 export const scenes: Scene[] = [
@@ -41,7 +41,7 @@ export const scenes: Scene[] = [
   {
     name: 'paywall-counter-limit',
     options: { scenario: 'extremes' },
-    runSteps: ({ t, pressControl }) => pressControl(t('home.newCounter')),
+    runSteps: ({ t, pressControl }) => pressControl(t('editor.createTitle')),
   },
   {
     name: 'archive-list',

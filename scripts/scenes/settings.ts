@@ -6,7 +6,7 @@ export async function openSettings(
   { t, pressControl }: SceneContext,
   rowTitle?: string,
 ): Promise<void> {
-  await pressControl(t('home.settings'));
+  await pressControl(t('settings.title'));
   if (rowTitle !== undefined) {
     await pressControl(rowTitle);
   }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { PixelRatio, StyleSheet, Text, type TextProps } from 'react-native';
+import { hasRtlCharacter, isolateText } from '../i18n/bidi';
 import { useLayoutDirection } from '../i18n/LocaleProvider';
 import { type Color, useColor } from '../theme/ThemeProvider';
 import { type TextVariant, TYPOGRAPHY } from '../theme/tokens';
@@ -18,11 +19,16 @@ export function AppText({
   isCentered = false,
   isTabular = false,
   style,
+  children,
   ...textProps
 }: Props): ReactElement {
   const resolvedColor = useColor(color);
   // iOS aligns text by its writing direction, not by the layout direction.
   const writingDirection = useLayoutDirection();
+  const needsIsolation =
+    writingDirection === 'rtl' &&
+    typeof children === 'string' &&
+    !hasRtlCharacter(children);
   // Android applies maxFontSizeMultiplier to the font size but not to lineHeight.
   const isScaleCapped =
     PixelRatio.getFontScale() > (textProps.maxFontSizeMultiplier ?? Infinity);
@@ -37,7 +43,9 @@ export function AppText({
         isScaleCapped && styles.naturalLineHeight,
         style,
       ]}
-    />
+    >
+      {needsIsolation ? isolateText(children) : children}
+    </Text>
   );
 }
 

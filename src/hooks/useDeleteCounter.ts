@@ -16,8 +16,8 @@ export function useDeleteCounter(): (
   return useCallback(
     async ({ id, name }) => {
       const isConfirmed = await confirm({
-        title: t('archive.deleteTitle'),
-        message: t('archive.deleteMessage', { name }),
+        title: t('common.deleteCounterTitle'),
+        message: t('common.deleteCounterMessage', { name }),
         confirmLabel: t('common.delete'),
         isDestructive: true,
       });

@@ -1,16 +1,11 @@
 // Hermes has no Intl.PluralRules, and without it i18next applies English rules.
 import 'intl-pluralrules';
 import { createInstance, type i18n as I18n } from 'i18next';
+import { isolateText } from './bidi';
 import { createFormatter } from './formatter';
-import { FALLBACK_LANGUAGE } from './languages';
+import { FALLBACK_LANGUAGE, isLanguageCode, LANGUAGES } from './languages';
 import type { Locale } from './locale';
-import { en } from './locales/en';
-
-declare module 'i18next' {
-  interface CustomTypeOptions {
-    resources: { translation: typeof en };
-  }
-}
+import { RESOURCES } from './resources';
 
 export type { I18n };
 
@@ -22,15 +17,24 @@ export function applyLocale(i18n: I18n, locale: Locale): void {
   void i18n.changeLanguage(locale.language);
 }
 
+function isRtlLanguage(code: string): boolean {
+  return isLanguageCode(code) && LANGUAGES[code].direction === 'rtl';
+}
+
 /** Returns an instance that is ready to translate. */
 export function createI18n(locale: Locale): I18n {
   const i18n = createInstance();
   void i18n.init({
-    resources: { en: { translation: en } },
+    resources: RESOURCES,
     lng: locale.language,
     fallbackLng: FALLBACK_LANGUAGE,
     initAsync: false,
-    interpolation: { escapeValue: false, skipOnVariables: true },
+    interpolation: {
+      // Replaces the default HTML escaping of every interpolated value.
+      escape: value =>
+        isRtlLanguage(i18n.language) ? isolateText(value) : value,
+      skipOnVariables: true,
+    },
   });
   applyLocale(i18n, locale);
   return i18n;

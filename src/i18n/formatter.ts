@@ -4,6 +4,7 @@ import {
   type LocalTime,
   type Weekday,
 } from '../domain/localDay';
+import { isolateText } from './bidi';
 import { LANGUAGES } from './languages';
 import type { Locale } from './locale';
 
@@ -97,7 +98,7 @@ function formatSigned(numberFormat: Intl.NumberFormat, value: number): string {
 }
 
 export function createFormatter(locale: Locale): Formatter {
-  const { tag, language, uses24HourClock } = locale;
+  const { tag, language, uses24HourClock, direction } = locale;
   const amountFormat = new Intl.NumberFormat(tag, { maximumFractionDigits: 2 });
   const inputFormat = new Intl.NumberFormat(tag, {
     maximumFractionDigits: 2,
@@ -127,13 +128,21 @@ export function createFormatter(locale: Locale): Formatter {
     return amountFormat.format(roundToHundredths(amount));
   }
 
+  function formatAmountWithUnit(amount: number, unit: string): string {
+    const text = formatAmount(amount);
+    if (unit === '') {
+      return text;
+    }
+    // The direction mark before a minus sign must not set the phrase's direction.
+    return `${direction === 'rtl' ? isolateText(text) : text} ${unit}`;
+  }
+
   return {
     formatAmount,
     formatAmountInput: amount =>
       inputFormat.format(roundToHundredths(amount)).replace(BIDI_MARKS, ''),
     formatSignedAmount: amount => formatSigned(amountFormat, amount),
-    formatAmountWithUnit: (amount, unit) =>
-      `${formatAmount(amount)} ${unit}`.trimEnd(),
+    formatAmountWithUnit,
     formatPercent: fraction =>
       percentFormat.format(roundToHundredths(fraction)),
     formatSignedPercent: fraction => formatSigned(percentFormat, fraction),

@@ -8,6 +8,6 @@ export function HistoryProgressOverlay(): ReactElement | null {
   const { t } = useTranslation();
   const fraction = useAppState(state => state.historyProgress);
   return fraction === null ? null : (
-    <ProgressOverlay title={t('archive.updatingHistory')} fraction={fraction} />
+    <ProgressOverlay title={t('common.updatingHistory')} fraction={fraction} />
   );
 }

@@ -14,13 +14,13 @@ describe('createI18n', () => {
   it('selects the singular form for a count of 1', () => {
     const { t } = createI18n(buildLocale('en-GB'));
 
-    expect(t('categories.counterCount', { count: 1 })).toBe('1 counter');
+    expect(t('common.counterCount', { count: 1 })).toBe('1 counter');
   });
 
   it('formats a count for the region', () => {
     const { t } = createI18n(buildLocale('en-IN'));
 
-    expect(t('categories.counterCount', { count: 100000 })).toBe(
+    expect(t('common.counterCount', { count: 100000 })).toBe(
       '1,00,000 counters',
     );
   });
@@ -30,7 +30,7 @@ describe('createI18n', () => {
     name => {
       const { t } = createI18n(buildLocale('en-GB'));
 
-      expect(t('categories.deleteLabel', { name })).toBe(`Delete ${name}`);
+      expect(t('common.deleteItem', { name })).toBe(`Delete ${name}`);
     },
   );
 });
@@ -49,7 +49,7 @@ describe('applyLocale', () => {
 
     applyLocale(i18n, buildLocale('en-GB'));
 
-    expect(i18n.t('categories.counterCount', { count: 100000 })).toBe(
+    expect(i18n.t('common.counterCount', { count: 100000 })).toBe(
       '100,000 counters',
     );
   });

@@ -75,6 +75,6 @@ it('opens the Paywall when a free user restores at the limit', async () => {
   await user.press(screen.getByRole('button', { name: 'Restore Books' }));
 
   expect(
-    await screen.findByText('You have used all 5 free counters.'),
+    await screen.findByText('You’ve used all 5 free counters.'),
   ).toBeOnTheScreen();
 });

@@ -100,7 +100,7 @@ describe('Import', () => {
     await pressButtons(app, 'Replace all');
 
     expect(
-      await screen.findByText(/You will lose .*: 1 counter, 2 entries\./),
+      await screen.findByText(/You’ll lose .*: 1 counter, 2 entries\./),
     ).toBeOnTheScreen();
   });
 
@@ -122,7 +122,7 @@ describe('Import', () => {
     await pressButtons(app, 'Merge');
 
     expect(
-      await screen.findByText('Added 3 counters, 11 entries.'),
+      await screen.findByText('Added: 3 counters, 11 entries.'),
     ).toBeOnTheScreen();
   });
 

@@ -124,7 +124,7 @@ describe('the streak panel', () => {
     const { database, device } = await renderDetail();
     database.failStatement(/SELECT local_day FROM daily_totals/);
     await act(() => device.emitForeground());
-    await screen.findByText('This could not be loaded');
+    await screen.findByText('Couldn’t load this');
 
     await pressButton('Retry');
 
@@ -175,7 +175,7 @@ describe('Set value', () => {
 
   it.each([
     ['', 'Enter a number'],
-    ['0.125', 'Use at most 2 decimals'],
+    ['0.125', 'Use at most 2 decimal places'],
     ['11', 'That would go above the maximum of 10'],
     ['-1', 'That would go below the minimum of 0'],
   ])('rejects "%s" beside the field', async (text, expectedError) => {

@@ -229,8 +229,12 @@ describe('validation', () => {
   it.each([
     ['Name', 'x'.repeat(41), 'Use 40 characters or fewer'],
     ['Unit', 'repetitions', 'Use 10 characters or fewer'],
-    ['Step', '0.125', 'Use at most 2 decimals'],
-    ['Start value', '1000000000', 'Use at most 9 digits before the decimals'],
+    ['Step', '0.125', 'Use at most 2 decimal places'],
+    [
+      'Start value',
+      '1000000000',
+      'Use at most 9 digits before the decimal point',
+    ],
   ])(
     'reports a %s past its limit before Save',
     async (label, text, expectedError) => {

@@ -24,7 +24,7 @@ describe('the Paywall', () => {
     });
 
     expect(
-      screen.getByRole('button', { name: 'Getting the price' }),
+      screen.getByRole('button', { name: 'Getting the price…' }),
     ).toBeBusy();
   });
 

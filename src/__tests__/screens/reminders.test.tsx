@@ -59,7 +59,7 @@ describe('the editor', () => {
 
     await selectKind('Custom');
     await pressButton('More days between reminders');
-    await pressButton('Starting');
+    await pressButton('Start date');
     await pickDateTime('2027-01-08');
     await pressButton('Save reminder');
 

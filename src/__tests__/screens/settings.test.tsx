@@ -111,7 +111,7 @@ describe('language', () => {
         device: { layoutDirection },
       });
 
-      await user.press(getButton(store.i18n.t('home.settings')));
+      await user.press(getButton(store.i18n.t('settings.title')));
 
       expect(
         screen.queryAllByText(store.i18n.t(RESTART_TITLE_KEY)),

@@ -154,16 +154,12 @@ describe('text', () => {
 
   it('follows a change of language', async () => {
     const { store, notifier } = await launchWithReminders([{ kind: 'daily' }]);
-    store.i18n.addResource(
-      'de',
-      'translation',
-      'reminders.defaultMessage',
-      'Zeit für {{name}}',
-    );
 
     await updateSettings(store, { language: 'de' });
 
-    expect(notifier.getTriggers()).toMatchObject([{ body: 'Zeit für Water' }]);
+    expect(notifier.getTriggers()).toMatchObject([
+      { body: 'Zeit zum Zählen: Water' },
+    ]);
   });
 
   it('shows the message as typed', async () => {

@@ -54,7 +54,7 @@ export function ArchivedCounterCard({
         <Chip
           icon={Trash}
           label={t('common.delete')}
-          accessibleName={t('archive.deleteCounter', { name })}
+          accessibleName={t('common.deleteItem', { name })}
           onPress={() => void deleteCounter(counter)}
           style={styles.action}
         />

@@ -36,7 +36,7 @@ export function FileOverview({ staged }: Props): ReactElement {
     const lastDay = formatDay(range.lastDay, 'shortWithYear');
     return firstDay === lastDay
       ? firstDay
-      : t('backup.summary.dayRange', { firstDay, lastDay });
+      : t('common.dayRange', { firstDay, lastDay });
   }
 
   const subtitle =

@@ -10,7 +10,7 @@ export function useFormatCounts(): (counts: RecordCounts) => string | null {
   return ({ counterCount, userEventCount }) => {
     const items: string[] = [];
     if (counterCount > 0) {
-      items.push(t('backup.counterCount', { count: counterCount }));
+      items.push(t('common.counterCount', { count: counterCount }));
     }
     if (userEventCount > 0) {
       items.push(t('backup.entryCount', { count: userEventCount }));

@@ -53,7 +53,7 @@ export function CategoryListItem({
           title={name}
           subtitle={
             counterCount > 0
-              ? t('categories.counterCount', { count: counterCount })
+              ? t('common.counterCount', { count: counterCount })
               : t('categories.noCounters')
           }
           onPress={onRename}
@@ -67,7 +67,7 @@ export function CategoryListItem({
         icon={Trash}
         iconSize={20}
         color="textMuted"
-        label={t('categories.deleteLabel', { name })}
+        label={t('common.deleteItem', { name })}
         onPress={onDelete}
       />
       {/* Screen readers use the row's move actions. */}

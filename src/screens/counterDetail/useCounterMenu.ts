@@ -32,7 +32,7 @@ function useMenuItems({ locked }: Counter): MenuItem<MenuAction>[] {
           id: 'lock',
           icon: Lock,
           title: t('detail.lock.lock'),
-          subtitle: t('detail.lock.lockHint'),
+          subtitle: t('common.lockHint'),
         },
     {
       id: 'reset',

@@ -34,7 +34,7 @@ export function BoundsSection({ form, layout }: Props): ReactElement {
           t('editor.bounds.minSummary', { amount: formatAmount(min) }),
         max !== null &&
           t('editor.bounds.maxSummary', { amount: formatAmount(max) }),
-        locked && t('home.locked'),
+        locked && t('common.locked'),
       ]}
     >
       <View style={styles.fields}>
@@ -61,7 +61,7 @@ export function BoundsSection({ form, layout }: Props): ReactElement {
       <SwitchRow
         icon={Lock}
         title={t('editor.bounds.lock')}
-        subtitle={t('editor.bounds.lockHint')}
+        subtitle={t('common.lockHint')}
         isOn={locked}
         onChange={isOn => form.changeValues({ locked: isOn })}
       />

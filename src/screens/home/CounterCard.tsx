@@ -33,7 +33,7 @@ export function CounterCard({
     : counterText.describeActivity(summary);
   const details = [
     formatAmountWithUnit(value, counter.suffix),
-    counter.locked ? t('home.locked') : null,
+    counter.locked ? t('common.locked') : null,
     streak.current > 0 ? counterText.describeStreak(streak) : null,
     caption,
     goalProgress && counterText.describeGoalStatus(goalProgress),

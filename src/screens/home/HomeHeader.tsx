@@ -43,7 +43,7 @@ export function HomeHeader({ isReordering }: Props): ReactElement {
       <IconButton
         icon={Settings}
         iconSize={24}
-        label={t('home.settings')}
+        label={t('settings.title')}
         onPress={() => navigation.navigate('Settings')}
       />
     </View>

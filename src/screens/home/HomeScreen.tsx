@@ -52,7 +52,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
 
   const floatingAction = isReordering
     ? { icon: Check, label: t('common.done'), onPress: stopReordering }
-    : { icon: Plus, label: t('home.newCounter'), onPress: openEditor };
+    : { icon: Plus, label: t('editor.createTitle'), onPress: openEditor };
 
   return (
     <Screen

@@ -88,11 +88,11 @@ export function ReminderRow({ reminder, now, onPress }: Props): ReactElement {
 
   function getSubtitle(): string {
     if (status === 'unallocated' || status === 'failed') {
-      return t(`reminders.row.${status}`, { schedule });
+      return [schedule, t(`reminders.row.${status}`)].join('\n');
     }
     // An interval alone does not say on which days the reminder fires.
     return status === 'scheduled' && reminder.kind === 'custom'
-      ? t('reminders.row.scheduleWithNext', { schedule, next })
+      ? [schedule, next].join('\n')
       : schedule;
   }
 

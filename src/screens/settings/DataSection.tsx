@@ -46,7 +46,7 @@ export function DataSection(): ReactElement {
       <ProFeatureRow
         route="Archive"
         icon={Archive}
-        title={t('settings.archive')}
+        title={t('archive.title')}
         value={archivedCount > 0 ? formatAmount(archivedCount) : undefined}
         // After losing Pro, the user can still restore or delete these counters.
         isUnlocked={isPro || archivedCount > 0}
@@ -54,13 +54,13 @@ export function DataSection(): ReactElement {
       <ProFeatureRow
         route="Export"
         icon={Upload}
-        title={t('settings.export')}
+        title={t('backup.export.title')}
         isUnlocked={isPro}
       />
       <ProFeatureRow
         route="Import"
         icon={Download}
-        title={t('settings.import')}
+        title={t('backup.import.title')}
         isUnlocked={isPro}
       />
     </RowGroup>

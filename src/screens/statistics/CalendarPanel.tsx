@@ -35,7 +35,7 @@ export function CalendarPanel({
             onPress={() => setPageIndex(pageIndex + 1)}
           />
           <AppText variant="label" isCentered style={styles.pageLabel}>
-            {t('statistics.dayRange', {
+            {t('common.dayRange', {
               firstDay: formatMonth(grid.days.firstDay, 'shortWithYear'),
               lastDay: formatMonth(grid.days.lastDay, 'shortWithYear'),
             })}

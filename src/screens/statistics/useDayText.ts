@@ -48,7 +48,7 @@ export function useDayText(): DayText {
     const lastDay = describeDayInRange(range.lastDay, range);
     return firstDay === lastDay
       ? firstDay
-      : t('statistics.dayRange', { firstDay, lastDay });
+      : t('common.dayRange', { firstDay, lastDay });
   }
 
   return { describeDay, describeDayInRange, describeRange };
