@@ -1,3 +1,5 @@
+import { removeDirectionMarks } from '../domain/text';
+
 /** Upper bounds of advance widths in Inter Bold with tabular figures, in em. */
 const DIGIT_WIDTH = 0.66;
 const SEPARATOR_WIDTH = 0.34;
@@ -28,7 +30,7 @@ export function computeFittingFontSize(
   maxFontSize: number,
   unitWidth = 0,
 ): number {
-  const widthInEm = [...text].reduce(
+  const widthInEm = [...removeDirectionMarks(text)].reduce(
     (sum, character) => sum + getCharacterWidth(character) + LETTER_SPACING_EM,
     0,
   );

@@ -1,11 +1,11 @@
 import { MAX_AMOUNT, roundAmount } from './amount';
 import type { FieldError } from './fieldError';
+import { removeDirectionMarks } from './text';
 
 export type ParsedAmount =
   | { amount: number; error?: undefined }
   | { amount?: undefined; error: FieldError };
 
-const DIRECTION_MARKS = /[\u061c\u200e\u200f]/g;
 const MINUS_SIGNS = /[\u2212\u2013]/g;
 const DECIMAL_COMMAS = /[,\u066b]/;
 
@@ -53,10 +53,12 @@ function removeGrouping(text: string, numberFormat: Intl.NumberFormat): string {
  */
 export function parseAmount(text: string, localeTag: string): ParsedAmount {
   const numberFormat = new Intl.NumberFormat(localeTag);
-  const asciiText = convertToAsciiDigits(text, numberFormat)
+  const asciiText = convertToAsciiDigits(
+    removeDirectionMarks(text),
+    numberFormat,
+  )
     // Full-width forms only: NFKC would also turn 2² into 22.
     .replace(/[\uff01-\uff5e]/g, character => character.normalize('NFKC'))
-    .replace(DIRECTION_MARKS, '')
     .replace(MINUS_SIGNS, '-')
     .trim();
   if (asciiText === '') {

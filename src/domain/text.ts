@@ -16,3 +16,8 @@ export function createTextSchema(
     v.check(text => countCodePoints(text) <= maxLength, tooLongError),
   );
 }
+
+/** Removes the zero-width marks that Arabic number formats put before a sign. */
+export function removeDirectionMarks(text: string): string {
+  return text.replace(/[\u061C\u200E\u200F]/g, '');
+}

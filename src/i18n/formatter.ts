@@ -4,6 +4,7 @@ import {
   type LocalTime,
   type Weekday,
 } from '../domain/localDay';
+import { removeDirectionMarks } from '../domain/text';
 import { isolateText } from './bidi';
 import { LANGUAGES } from './languages';
 import type { Locale } from './locale';
@@ -53,8 +54,6 @@ const TIME_FORMATS = {
 } as const;
 
 const REFERENCE_MONDAY: LocalDay = '2024-01-01';
-
-const BIDI_MARKS = /[\u061C\u200E\u200F]/g;
 
 export type DayFormat = keyof typeof DAY_FORMATS;
 export type MonthFormat = keyof typeof MONTH_FORMATS;
@@ -140,7 +139,7 @@ export function createFormatter(locale: Locale): Formatter {
   return {
     formatAmount,
     formatAmountInput: amount =>
-      inputFormat.format(roundToHundredths(amount)).replace(BIDI_MARKS, ''),
+      removeDirectionMarks(inputFormat.format(roundToHundredths(amount))),
     formatSignedAmount: amount => formatSigned(amountFormat, amount),
     formatAmountWithUnit,
     formatPercent: fraction =>

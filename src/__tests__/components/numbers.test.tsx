@@ -42,6 +42,12 @@ describe('computeFittingFontSize', () => {
     expect(computeFittingFontSize('6', 300, 36)).toBe(36);
   });
 
+  it('gives an Arabic number, with its direction mark, the size of a Latin one', () => {
+    expect(computeFittingFontSize('\u061C-١٬٢٣٤٫٥', 110, 36)).toBe(
+      computeFittingFontSize('-1,234.5', 110, 36),
+    );
+  });
+
   it('leaves room for the unit', () => {
     expect(computeFittingFontSize('9,680', 110, 36, 40)).toBe(
       computeFittingFontSize('9,680', 70, 36),

@@ -17,6 +17,28 @@ describe('createI18n', () => {
     expect(t('common.counterCount', { count: 1 })).toBe('1 counter');
   });
 
+  it.each([
+    ['fr-FR', 0, '0 compteur'],
+    ['pt-BR', 0, '0 contador'],
+    ['es-ES', 1_000_000, '1.000.000 de contadores'],
+    ['ru-RU', 21, '21 счётчик'],
+    ['ru-RU', 22, '22 счётчика'],
+    ['ru-RU', 11, '11 счётчиков'],
+    ['zh-Hans-CN', 3, '3 个计数器'],
+    ['ar-EG', 2, 'عدّادان'],
+    ['ar-EG', 11, '\u2068١١\u2069 عدّادًا'],
+  ])('selects the plural form of %s for %i', (tag, count, expectedText) => {
+    const { t } = createI18n(buildLocale(tag));
+
+    expect(t('common.counterCount', { count })).toBe(expectedText);
+  });
+
+  it('isolates an interpolated value in Arabic', () => {
+    const { t } = createI18n(buildLocale('ar-EG'));
+
+    expect(t('common.deleteItem', { name: 'C++' })).toBe('حذف \u2068C++\u2069');
+  });
+
   it('formats a count for the region', () => {
     const { t } = createI18n(buildLocale('en-IN'));
 
@@ -42,6 +64,14 @@ describe('applyLocale', () => {
     applyLocale(i18n, buildLocale('pt-BR'));
 
     expect(i18n.language).toBe('pt-BR');
+  });
+
+  it('stops isolating values after a change from Arabic', () => {
+    const i18n = createI18n(buildLocale('ar-EG'));
+
+    applyLocale(i18n, buildLocale('en-GB'));
+
+    expect(i18n.t('common.deleteItem', { name: 'C++' })).toBe('Delete C++');
   });
 
   it('changes the number format when only the region differs', () => {

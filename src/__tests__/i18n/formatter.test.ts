@@ -50,6 +50,12 @@ describe('numbers', () => {
     expect(buildFormatter().formatAmountWithUnit(5, unit)).toBe(expectedText);
   });
 
+  it('isolates a negative amount from its unit in Arabic', () => {
+    expect(buildFormatter('ar-MA').formatAmountWithUnit(-5, 'درهم')).toBe(
+      '\u2068\u200E-5\u2069 درهم',
+    );
+  });
+
   it('formats a fraction as a whole percentage', () => {
     expect(buildFormatter().formatPercent(0.184)).toBe('18%');
   });
