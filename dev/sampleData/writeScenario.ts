@@ -9,9 +9,9 @@ import {
   readCategories,
   saveCategory,
 } from '../../src/storage/categoryRepository';
-import { readCounters, saveCounter } from '../../src/storage/counterRepository';
+import { saveCounter } from '../../src/storage/counterRepository';
 import { saveReminder } from '../../src/storage/reminderRepository';
-import { removeCounter } from '../../src/storage/removeCounter';
+import { removeAllCounters } from '../../src/storage/removeCounter';
 import {
   buildCategory,
   buildCounter,
@@ -22,9 +22,7 @@ import { SCENARIOS, type ScenarioName } from './scenarios';
 import { writeHistory } from './writeHistory';
 
 async function eraseData(database: Database): Promise<void> {
-  for (const counter of await readCounters(database)) {
-    await removeCounter(database, counter.id);
-  }
+  await removeAllCounters(database);
   for (const category of await readCategories(database)) {
     await deleteCategoryRow(database, category.id);
   }

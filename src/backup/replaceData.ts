@@ -7,13 +7,12 @@ import {
   saveCategory,
 } from '../storage/categoryRepository';
 import { forEachWithProgress, scaleProgress } from '../storage/progress';
-import { removeCounter } from '../storage/removeCounter';
+import { removeAllCounters } from '../storage/removeCounter';
 import type { ProgressHandler } from '../storage/replayEvents';
 import { saveSettings } from '../storage/settingsRepository';
 import type { CounterRecord } from './ImportContent';
 import { importCounter, importReminder } from './importRecords';
 import type { StagedImport } from './stageFile';
-import { forEachStoredCounter } from './storedRecords';
 
 /** The share of the progress bar that deleting takes. */
 const DELETION_FRACTION = 0.3;
@@ -31,12 +30,7 @@ async function deleteStoredData(
   database: Database,
   onProgress: ProgressHandler,
 ): Promise<void> {
-  await forEachStoredCounter(
-    database,
-    onProgress,
-    ({ counter }, onCounterProgress) =>
-      removeCounter(database, counter.id, onCounterProgress),
-  );
+  await removeAllCounters(database, onProgress);
   for (const category of await readCategories(database)) {
     await deleteCategoryRow(database, category.id);
   }

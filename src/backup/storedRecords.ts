@@ -14,7 +14,7 @@ interface StoredCounter {
 }
 
 /** Processes every counter in display order, archived ones included. */
-export async function forEachStoredCounter(
+async function forEachStoredCounter(
   database: Database,
   onProgress: ProgressHandler,
   processCounter: (
