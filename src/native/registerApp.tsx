@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { AppRegistry } from 'react-native';
+import { AppRegistry, StyleSheet, View } from 'react-native';
 import { App } from '../../App';
 import { name as appName } from '../../app.json';
 import type { Services } from '../services/Services';
@@ -14,8 +14,19 @@ export function registerApp(services: Services): StateStore {
   startApp(store);
 
   function Root(): ReactElement {
-    return <App store={store} />;
+    // `forceRTL` mirrors the native root at its next measurement, but `isRTL`
+    // changes only with the process. This keeps the layout equal to `isRTL`.
+    const direction = services.device.getLayoutDirection();
+    return (
+      <View style={[styles.root, { direction }]}>
+        <App store={store} />
+      </View>
+    );
   }
   AppRegistry.registerComponent(appName, () => Root);
   return store;
 }
+
+const styles = StyleSheet.create({
+  root: { flex: 1 },
+});
