@@ -28,6 +28,9 @@ import { useNotificationNavigation } from './useNotificationNavigation';
 
 const Stack = createNativeStackNavigator<Routes>();
 
+/** From iOS 26 a back swipe starts anywhere, which cancels a sliding tap or a chart drag. */
+const EDGE_SWIPE_OPTIONS = { fullScreenGestureEnabled: false };
+
 /**
  * Every screen is a pushed card. A native modal would cover the toast and the
  * dialog host on iOS.
@@ -51,7 +54,11 @@ export function AppNavigator(): ReactElement {
         <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
           <Stack.Screen name="Home" component={HomeScreen} />
           <Stack.Screen name="CounterEditor" component={CounterEditorScreen} />
-          <Stack.Screen name="CounterDetail" component={CounterDetailScreen} />
+          <Stack.Screen
+            name="CounterDetail"
+            component={CounterDetailScreen}
+            options={EDGE_SWIPE_OPTIONS}
+          />
           <Stack.Screen name="AddEntry" component={AddEntryScreen} />
           <Stack.Screen
             name="FullScreenCounter"
@@ -63,7 +70,11 @@ export function AppNavigator(): ReactElement {
             name="ReminderEditor"
             component={ReminderEditorScreen}
           />
-          <Stack.Screen name="Statistics" component={StatisticsScreen} />
+          <Stack.Screen
+            name="Statistics"
+            component={StatisticsScreen}
+            options={EDGE_SWIPE_OPTIONS}
+          />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="Language" component={LanguageScreen} />
           <Stack.Screen name="About" component={AboutScreen} />
