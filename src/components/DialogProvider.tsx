@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useStore } from 'zustand';
@@ -8,11 +8,13 @@ import { DURATIONS, SCRIM_OPACITY } from '../theme/tokens';
 import { DialogLayer, type DialogLayerHandle } from './dialog/DialogLayer';
 import { createDialogStore } from './dialog/dialogStore';
 import { DialogContext } from './dialog/useDialog';
+import { DialogShownContext } from './dialog/useDialogAutoFocus';
 import { ToastHost } from './Toast';
 
 export { type MenuItem, useActionMenu } from './dialog/useActionMenu';
 export { useConfirm, useConfirmDiscard } from './dialog/useConfirm';
 export { useDialog } from './dialog/useDialog';
+export { useDialogAutoFocus } from './dialog/useDialogAutoFocus';
 export { useDialogDiscardGuard } from './dialog/useDialogDiscardGuard';
 
 interface Props {
@@ -23,9 +25,15 @@ interface Props {
 export function DialogProvider({ children }: Props): ReactElement {
   const { colors } = useTheme();
   const [store] = useState(createDialogStore);
-  const { dialogs, isVisible, showDialog, handleHidden } = useStore(store);
+  const { dialogs, isVisible, isShown, showDialog, handleShown, handleHidden } =
+    useStore(store);
   const topmostLayer = useRef<DialogLayerHandle>(null);
   const shouldFade = useReducedMotion() || dialogs[0]?.presentation === 'alert';
+  // On iOS, `onModalHide` fires before the view controller is dismissed.
+  const hiddenEventProps =
+    Platform.OS === 'ios'
+      ? { onDismiss: handleHidden }
+      : { onModalHide: handleHidden };
 
   return (
     <DialogContext value={showDialog}>
@@ -46,21 +54,24 @@ export function DialogProvider({ children }: Props): ReactElement {
         useNativeDriver
         statusBarTranslucent
         onBackButtonPress={() => topmostLayer.current?.requestDismissal()}
-        onModalHide={handleHidden}
+        onModalShow={handleShown}
+        {...hiddenEventProps}
         style={styles.modal}
       >
-        {dialogs.map((dialog, index) => {
-          const isTopmost = index === dialogs.length - 1;
-          return (
-            <DialogLayer
-              key={dialog.title}
-              ref={isTopmost ? topmostLayer : undefined}
-              dialog={dialog}
-              isTopmost={isTopmost}
-              hasScrim={index > 0}
-            />
-          );
-        })}
+        <DialogShownContext value={isShown}>
+          {dialogs.map((dialog, index) => {
+            const isTopmost = index === dialogs.length - 1;
+            return (
+              <DialogLayer
+                key={dialog.title}
+                ref={isTopmost ? topmostLayer : undefined}
+                dialog={dialog}
+                isTopmost={isTopmost}
+                hasScrim={index > 0}
+              />
+            );
+          })}
+        </DialogShownContext>
         {/* The native modal covers the root host. */}
         {isVisible && <ToastHost />}
       </Modal>

@@ -6,12 +6,14 @@ import {
   waitFor,
 } from '@testing-library/react-native';
 import { useState } from 'react';
+import { TextInput } from 'react-native';
 import { renderComponent } from '../../../test/renderComponent';
 import { Button } from '../../components/Button';
 import {
   useActionMenu,
   useConfirm,
   useDialog,
+  useDialogAutoFocus,
   useDialogDiscardGuard,
 } from '../../components/DialogProvider';
 import { TextField } from '../../components/TextField';
@@ -37,7 +39,15 @@ function Opener({ onPress }: { onPress: OpenDialogs }) {
 function NoteForm() {
   const [text, setText] = useState('');
   useDialogDiscardGuard(text !== '');
-  return <TextField label="Text" value={text} onChangeText={setText} />;
+  const inputRef = useDialogAutoFocus();
+  return (
+    <TextField
+      ref={inputRef}
+      label="Text"
+      value={text}
+      onChangeText={setText}
+    />
+  );
 }
 
 const openNoteSheet: OpenDialogs = ({ showDialog }) =>
@@ -105,6 +115,15 @@ describe('a confirmation', () => {
 
     expect(await screen.findByText('Really reset?')).toBeOnTheScreen();
   });
+});
+
+it('focuses the field of a sheet only after the sheet has appeared', async () => {
+  const focus = jest.spyOn(TextInput.prototype, 'focus').mockClear();
+
+  await renderDialogs(openNoteSheet);
+
+  expect(focus).not.toHaveBeenCalled();
+  await waitFor(() => expect(focus).toHaveBeenCalledTimes(1));
 });
 
 describe('a sheet with a discard guard', () => {

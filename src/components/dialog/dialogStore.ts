@@ -27,7 +27,10 @@ interface DialogState {
   /** Bottom first. The last dialog to close stays here during its exit animation. */
   dialogs: OpenDialog[];
   isVisible: boolean;
+  /** True from the end of the entrance animation until the modal has hidden. */
+  isShown: boolean;
   showDialog: ShowDialog;
+  handleShown: () => void;
   /** The host calls it when the native modal has hidden. */
   handleHidden: () => void;
 }
@@ -86,8 +89,10 @@ export function createDialogStore(): StoreApi<DialogState> {
     return {
       dialogs: [],
       isVisible: false,
+      isShown: false,
       showDialog,
-      handleHidden: () => setState({ dialogs: [] }),
+      handleShown: () => setState({ isShown: true }),
+      handleHidden: () => setState({ dialogs: [], isShown: false }),
     };
   });
 }

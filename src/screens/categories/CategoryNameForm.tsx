@@ -1,7 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { useDialogDiscardGuard } from '../../components/DialogProvider';
+import {
+  useDialogAutoFocus,
+  useDialogDiscardGuard,
+} from '../../components/DialogProvider';
 import { TextField } from '../../components/TextField';
 import type { Category } from '../../domain/category';
 import {
@@ -25,6 +28,7 @@ export function CategoryNameForm({ category, onSubmit }: Props): ReactElement {
   const [error, setError] = useState<CategoryNameError | null>(null);
   // Stays true after a save, because the form is pressable while its sheet hides.
   const [isSubmitted, setIsSubmitted] = useState(false);
+  const inputRef = useDialogAutoFocus();
   useDialogDiscardGuard(name.trim() !== initialName && !isSubmitted);
 
   async function submitName(): Promise<void> {
@@ -51,7 +55,7 @@ export function CategoryNameForm({ category, onSubmit }: Props): ReactElement {
         placeholder={t('categories.namePlaceholder')}
         value={name}
         error={errorMessage}
-        autoFocus
+        ref={inputRef}
         enterKeyHint="done"
         submitBehavior="submit"
         onChangeText={text => {

@@ -2,7 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AmountField } from '../../components/AmountField';
 import { Button } from '../../components/Button';
-import { useDialogDiscardGuard } from '../../components/DialogProvider';
+import {
+  useDialogAutoFocus,
+  useDialogDiscardGuard,
+} from '../../components/DialogProvider';
 import { showToast } from '../../components/Toast';
 import type { CounterSummary } from '../../domain/counterSummary';
 import { useAmountForm } from '../../hooks/useAmountForm';
@@ -29,6 +32,7 @@ export function SetValueForm({
     initialAmount: summary.value,
     isZeroAllowed: true,
   });
+  const inputRef = useDialogAutoFocus();
   useDialogDiscardGuard(form.isEdited);
 
   function describeBounds(): string | undefined {
@@ -63,7 +67,7 @@ export function SetValueForm({
         hint={describeBounds()}
         unit={suffix}
         hasSignToggle={min === null}
-        autoFocus
+        ref={inputRef}
         selectTextOnFocus
         onSubmitEditing={saveValue}
       />
