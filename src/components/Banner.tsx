@@ -6,6 +6,7 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon, type IconComponent } from './Icon';
 import { Panel } from './Panel';
+import { useAnnouncement } from './useAnnouncement';
 
 const TONE_COLORS = {
   info: { icon: 'link', background: 'primaryTint' },
@@ -32,11 +33,12 @@ export function Banner({
   style,
 }: Props): ReactElement {
   const backgroundColor = useColor(TONE_COLORS[tone].background);
+  useAnnouncement(title);
   return (
     <Panel style={[styles.banner, { backgroundColor }, style]}>
       <Icon icon={icon} size={22} color={TONE_COLORS[tone].icon} />
       <View style={styles.content}>
-        <View accessible role="alert" aria-live="polite">
+        <View accessible role="alert">
           <AppText variant="bodyStrong">{title}</AppText>
           {message !== undefined && (
             <AppText variant="caption" color="textMuted">

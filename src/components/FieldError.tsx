@@ -1,7 +1,8 @@
-import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
+import { useAnnouncement } from './useAnnouncement';
 
 interface Props {
   message: string;
@@ -9,9 +10,7 @@ interface Props {
 
 /** A validation message, announced when it appears or changes. */
 export function FieldError({ message }: Props): ReactElement {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   return (
     <AppText

@@ -1,6 +1,6 @@
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../i18n/LocaleProvider';
 import { useTheme } from '../theme/ThemeProvider';
 import {
@@ -14,6 +14,8 @@ import { Button } from './Button';
 import { Panel } from './Panel';
 import { ProgressBar } from './ProgressBar';
 import { Spinner } from './Spinner';
+import { useAndroidBack } from './useAndroidBack';
+import { useAnnouncement } from './useAnnouncement';
 
 interface Props {
   title: string;
@@ -23,8 +25,9 @@ interface Props {
 }
 
 /**
- * Covers its parent and blocks touches. It is not a native modal, so a share
- * sheet or a picker can open as soon as the work ends.
+ * Covers its parent and blocks touches and Android back. It is not a native
+ * modal, so a share sheet or a picker can open as soon as the work ends. The
+ * parent hides the covered content, because TalkBack has no modal views.
  */
 export function ProgressOverlay({
   title,
@@ -35,9 +38,8 @@ export function ProgressOverlay({
   const { colors } = useTheme();
   const { formatPercent } = useFormatter();
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
+  useAndroidBack(() => onCancel?.());
 
   return (
     <View

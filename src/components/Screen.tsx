@@ -69,6 +69,8 @@ export function Screen({
         behavior="padding"
         // The keyboard covers the bottom inset, which the content already pads.
         keyboardVerticalOffset={-insets.bottom}
+        aria-hidden={Boolean(overlay)}
+        collapsable={false}
         style={[styles.fill, insetStyle]}
       >
         <View style={styles.column}>

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useAppState, useStateStore } from '../hooks/useStateStore';
 import { FailureScreen } from '../screens/FailureScreen';
 import { HistoryProgressOverlay } from '../screens/HistoryProgressOverlay';
@@ -10,6 +11,7 @@ import { AppNavigator } from './AppNavigator';
 export function AppRoot(): ReactElement {
   const store = useStateStore();
   const status = useAppState(state => state.status);
+  const hasOverlay = useAppState(state => state.historyProgress !== null);
 
   if (status === 'loading') {
     return <LaunchScreen />;
@@ -21,8 +23,14 @@ export function AppRoot(): ReactElement {
   }
   return (
     <>
-      <AppNavigator />
+      <View aria-hidden={hasOverlay} collapsable={false} style={styles.fill}>
+        <AppNavigator />
+      </View>
       <HistoryProgressOverlay />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

@@ -1,12 +1,12 @@
 import Check from 'lucide-react-native/icons/check';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 import type { RecordCounts } from '../../backup/stageFile';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { IconTile } from '../../components/IconTile';
 import { Screen } from '../../components/Screen';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import type { ImportMode } from '../../state/importing';
 import { useFormatCounts } from './useFormatCounts';
 
@@ -28,9 +28,7 @@ export function ImportResult({
   const title = t(`backup.result.${mode}.title`);
   const items = formatCounts(addedCounts);
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
 
   return (
     <Screen

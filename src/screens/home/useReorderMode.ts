@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { useAndroidBack } from '../../components/useAndroidBack';
 
 interface ReorderMode {
   isReordering: boolean;
@@ -20,19 +20,7 @@ export function useReorderMode(): ReorderMode {
     [navigation, stopReordering],
   );
 
-  useEffect(() => {
-    if (!isReordering || Platform.OS !== 'android') {
-      return undefined;
-    }
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => {
-        stopReordering();
-        return true;
-      },
-    );
-    return () => subscription.remove();
-  }, [isReordering, stopReordering]);
+  useAndroidBack(stopReordering, isReordering);
 
   return { isReordering, startReordering, stopReordering };
 }

@@ -5,6 +5,7 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Logo } from '../../components/Logo';
 import { Screen } from '../../components/Screen';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { useAppState } from '../../hooks/useStateStore';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectIsPro } from '../../state/selectors';
@@ -23,6 +24,7 @@ export function PaywallScreen({
   const isPro = useAppState(selectIsPro);
   const hasRoomForLogo = useWindowDimensions().height >= MIN_HEIGHT_FOR_LOGO;
   const closeScreen = (): void => navigation.goBack();
+  useAnnouncement(isPro ? t('pro.successTitle') : null);
 
   return (
     <Screen
@@ -37,7 +39,7 @@ export function PaywallScreen({
     >
       <View style={styles.heading}>
         {hasRoomForLogo && <Logo size={84} />}
-        <View aria-live="polite">
+        <View>
           <AppText role="heading" variant="title" isCentered>
             {t(isPro ? 'pro.successTitle' : 'pro.title')}
           </AppText>

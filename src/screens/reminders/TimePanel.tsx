@@ -60,12 +60,7 @@ export function TimePanel({
       </PressableScale>
       <View style={styles.footer}>
         {error === undefined ? (
-          <AppText
-            variant="caption"
-            color="textMuted"
-            isCentered
-            aria-live="polite"
-          >
+          <AppText variant="caption" color="textMuted" isCentered>
             {caption}
           </AppText>
         ) : (
