@@ -1,5 +1,6 @@
 import { MAX_AMOUNT, roundAmount } from './amount';
 import type { FieldError } from './fieldError';
+import { INTL_OPTIONS } from './intlOptions';
 import { removeDirectionMarks } from './text';
 
 export type ParsedAmount =
@@ -19,6 +20,17 @@ const UNAMBIGUOUS_GROUP_SEPARATORS = /[\s'\u2019\u066c]/g;
 const GROUPED_NUMBER =
   /^[+-]?[1-9]\d{0,2}(( \d{3})*|( \d{2})*) \d{3}([.,\u066b]\d*)?$/;
 const PLAIN_NUMBER = /^[+-]?(\d+\.?\d*|\.\d+)$/;
+
+const numberFormatsByTag = new Map<string, Intl.NumberFormat>();
+
+/** Cached, because on Android each construction lists every available locale. */
+function getNumberFormat(localeTag: string): Intl.NumberFormat {
+  const numberFormat =
+    numberFormatsByTag.get(localeTag) ??
+    new Intl.NumberFormat(localeTag, INTL_OPTIONS);
+  numberFormatsByTag.set(localeTag, numberFormat);
+  return numberFormat;
+}
 
 function convertToAsciiDigits(
   text: string,
@@ -52,7 +64,7 @@ function removeGrouping(text: string, numberFormat: Intl.NumberFormat): string {
  * and has too many decimals in German.
  */
 export function parseAmount(text: string, localeTag: string): ParsedAmount {
-  const numberFormat = new Intl.NumberFormat(localeTag);
+  const numberFormat = getNumberFormat(localeTag);
   const asciiText = convertToAsciiDigits(
     removeDirectionMarks(text),
     numberFormat,

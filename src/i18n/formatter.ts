@@ -1,3 +1,4 @@
+import { INTL_OPTIONS } from '../domain/intlOptions';
 import {
   addDays,
   type LocalDay,
@@ -98,12 +99,19 @@ function formatSigned(numberFormat: Intl.NumberFormat, value: number): string {
 
 export function createFormatter(locale: Locale): Formatter {
   const { tag, language, uses24HourClock, direction } = locale;
-  const amountFormat = new Intl.NumberFormat(tag, { maximumFractionDigits: 2 });
+  const amountFormat = new Intl.NumberFormat(tag, {
+    ...INTL_OPTIONS,
+    maximumFractionDigits: 2,
+  });
   const inputFormat = new Intl.NumberFormat(tag, {
+    ...INTL_OPTIONS,
     maximumFractionDigits: 2,
     useGrouping: false,
   });
-  const percentFormat = new Intl.NumberFormat(tag, { style: 'percent' });
+  const percentFormat = new Intl.NumberFormat(tag, {
+    ...INTL_OPTIONS,
+    style: 'percent',
+  });
   // Constructing a DateTimeFormat costs far more than using one.
   const dateFormats = new Map<string, Intl.DateTimeFormat>();
 
@@ -116,6 +124,7 @@ export function createFormatter(locale: Locale): Formatter {
     const dateFormat =
       dateFormats.get(cacheKey) ??
       new Intl.DateTimeFormat(`${tag}-u-ca-gregory`, {
+        ...INTL_OPTIONS,
         ...options,
         timeZone: 'UTC',
       });
