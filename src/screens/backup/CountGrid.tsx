@@ -19,31 +19,34 @@ export function CountGrid({ counts }: Props): ReactElement {
   const { formatAmount } = useFormatter();
 
   return (
-    <View style={styles.grid}>
-      {COUNT_NAMES.filter(name => name in counts).map(name => (
-        <View key={name} accessible style={styles.cell}>
-          <AppText
-            variant="headline"
-            isTabular
-            style={counts[name] === null && styles.loading}
-          >
-            {formatAmount(counts[name] ?? 0)}
-          </AppText>
-          <AppText variant="caption" color="textMuted">
-            {t(`backup.counts.${name}`)}
-          </AppText>
-        </View>
-      ))}
+    <View style={styles.container}>
+      <View style={styles.grid}>
+        {COUNT_NAMES.filter(name => name in counts).map(name => (
+          <View key={name} accessible style={styles.cell}>
+            <AppText
+              variant="headline"
+              isTabular
+              style={counts[name] === null && styles.loading}
+            >
+              {formatAmount(counts[name] ?? 0)}
+            </AppText>
+            <AppText variant="caption" color="textMuted">
+              {t(`backup.counts.${name}`)}
+            </AppText>
+          </View>
+        ))}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  // Yoga resolves a percentage `minWidth` against the width of the grid's parent.
+  container: { padding: SPACING.large },
   grid: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     rowGap: SPACING.medium,
-    padding: SPACING.large,
   },
   cell: { minWidth: '48%', paddingEnd: SPACING.small },
   loading: { opacity: 0 },
