@@ -1,14 +1,12 @@
 import { maxTime, minutesInDay } from 'date-fns/constants';
 import * as v from 'valibot';
-import { roundAmount } from '../domain/amount';
+import { MAX_HISTORICAL_AMOUNT, roundAmount } from '../domain/amount';
 import { isLocalDay } from '../domain/localDay';
+import { removeUnstorableCharacters } from '../domain/text';
 
 /** Within this range the year has four digits in every time zone. */
 const MIN_TIMESTAMP = Date.parse('0001-01-01T00:00:00Z');
 const MAX_TIMESTAMP = Date.parse('9999-01-01T00:00:00Z');
-
-/** Up to this magnitude a double holds hundredths exactly. */
-const MAX_HISTORICAL_AMOUNT = 1e13;
 
 /** It loses every merge. */
 export const MISSING_UPDATED_AT = '1970-01-01T00:00:00.000Z';
@@ -22,10 +20,14 @@ function createMagnitudeSchema(maxMagnitude: number): v.GenericSchema<number> {
 }
 
 export function isStorableTimestamp(timestamp: number): boolean {
-  return timestamp >= MIN_TIMESTAMP && timestamp <= MAX_TIMESTAMP;
+  return timestamp >= MIN_TIMESTAMP && timestamp < MAX_TIMESTAMP;
 }
 
-export const idSchema = v.pipe(v.string(), v.nonEmpty());
+export const idSchema = v.pipe(
+  v.string(),
+  v.nonEmpty(),
+  v.check(id => removeUnstorableCharacters(id) === id),
+);
 
 export const localDaySchema = v.pipe(v.string(), v.check(isLocalDay));
 
@@ -45,10 +47,11 @@ export const isoTimeSchema = v.pipe(
 
 export const updatedAtSchema = v.nullish(isoTimeSchema, MISSING_UPDATED_AT);
 
-/** The limit leaves room to add to the number without losing precision. */
+/** Capped at half the limit, so that the next export is valid after the app adds to it. */
 export const integerSchema = v.pipe(
   createMagnitudeSchema(maxTime),
   v.integer(),
+  v.toMaxValue(maxTime / 2),
 );
 
 export const streakLengthSchema = v.pipe(integerSchema, v.minValue(0));

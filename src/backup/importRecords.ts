@@ -1,19 +1,13 @@
 import { getPendingResetDay } from '../domain/autoReset';
 import type { Counter } from '../domain/counter';
-import { MAX_POSITION } from '../domain/countEvent';
 import type { Calendar } from '../domain/period';
 import type { Reminder } from '../domain/reminder';
 import { hasReminderPassed } from '../domain/reminderOccurrences';
 import type { TimeContext } from '../domain/timeContext';
 import type { Database } from '../services/Database';
-import { resetToBounds } from '../storage/boundReset';
-import {
-  readCounters,
-  saveCounter,
-  saveTally,
-} from '../storage/counterRepository';
+import { resetToBounds, resetToValue } from '../storage/boundReset';
+import { readCounters, saveCounter } from '../storage/counterRepository';
 import { readCounterSummary } from '../storage/counterSummaries';
-import { readEventsBefore } from '../storage/eventRepository';
 import { saveReminder } from '../storage/reminderRepository';
 import type { ProgressHandler } from '../storage/replayEvents';
 import {
@@ -41,23 +35,16 @@ export async function importCounter(
     goalStreak: null,
   };
   await saveCounter(database, counter);
-  if (eventCount === 0) {
-    return;
+  if (eventCount > 0) {
+    await copyStagedEvents(database, counter.id, processedCount =>
+      onProgress(processedCount / eventCount),
+    );
   }
-  await copyStagedEvents(database, counter.id, processedCount =>
-    onProgress(processedCount / eventCount),
-  );
-  const [lastEvent] = await readEventsBefore(
+  // A replay derives the value from the events, which in a file may end at another one.
+  await saveCounter(
     database,
-    counter.id,
-    MAX_POSITION,
-    1,
+    await resetToValue(database, counter, record.value),
   );
-  await saveTally(database, {
-    ...counter,
-    lastSortKey: lastEvent?.sortKey ?? null,
-    lastEventDay: lastEvent?.localDay ?? null,
-  });
 }
 
 export async function importReminder(

@@ -3,6 +3,9 @@ import * as v from 'valibot';
 /** The largest magnitude of a value, step, bound or goal. */
 export const MAX_AMOUNT = 999_999_999.99;
 
+/** The largest magnitude in an event. Up to it, a double holds hundredths exactly. */
+export const MAX_HISTORICAL_AMOUNT = 1e13;
+
 export function toHundredths(amount: number): number {
   // Adding 0 turns -0 into 0.
   return Math.round(amount * 100) + 0;

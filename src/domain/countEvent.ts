@@ -5,7 +5,7 @@ export const EVENT_KINDS = ['inc', 'dec', 'set', 'reset'] as const;
 /**
  * - `user`: recorded by a person.
  * - `period`: the `reset` that starts a period over.
- * - `bound`: the `reset` that returns a merged value to its bound.
+ * - `bound`: the `reset` that an import adds, to a bound or to the file's value.
  */
 export const EVENT_ORIGINS = ['user', 'period', 'bound'] as const;
 

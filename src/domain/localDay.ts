@@ -44,7 +44,12 @@ function formatDay(date: Date): LocalDay {
 
 export function isLocalDay(text: string): boolean {
   const date = parseDay(text);
-  return !Number.isNaN(date.getTime()) && formatDay(date) === text;
+  // `Date` also round-trips an extended year and month, such as `+010000-01`.
+  return (
+    /^\d/.test(text) &&
+    !Number.isNaN(date.getTime()) &&
+    formatDay(date) === text
+  );
 }
 
 export function isLocalTime(text: string): boolean {

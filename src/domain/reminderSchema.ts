@@ -7,7 +7,7 @@ import {
   type ReminderFields,
 } from './reminder';
 import { hasReminderPassed, type ZonedInstant } from './reminderOccurrences';
-import { countCodePoints } from './text';
+import { countCodePoints, removeUnstorableCharacters } from './text';
 
 export const MAX_MESSAGE_LENGTH = 500;
 
@@ -35,6 +35,7 @@ const intervalDaysSchema = v.pipe(
 
 const messageSchema = v.pipe(
   v.string(),
+  v.transform(removeUnstorableCharacters),
   v.trim(),
   v.check(
     text => countCodePoints(text) <= MAX_MESSAGE_LENGTH,

@@ -1,15 +1,27 @@
-import { roundAmount } from './amount';
-import { clampToBounds, isAtBound } from './bounds';
+import { MAX_HISTORICAL_AMOUNT, roundAmount } from './amount';
+import { assertWithinBounds, clampToBounds, isAtBound } from './bounds';
 import type { Counter } from './counter';
 import type { StepKind, ValueChange } from './countEvent';
 import { RejectionError } from './RejectionError';
+
+const HISTORICAL_BOUNDS = {
+  min: -MAX_HISTORICAL_AMOUNT,
+  max: MAX_HISTORICAL_AMOUNT,
+};
+
+/** Throws `RejectionError` for a sum that a backup could not hold. */
+function addAmounts(left: number, right: number): number {
+  const sum = roundAmount(left + right);
+  assertWithinBounds(sum, HISTORICAL_BOUNDS);
+  return sum;
+}
 
 /** `delta` is not 0; its sign decides the kind. */
 export function computeDeltaChange(value: number, delta: number): ValueChange {
   return {
     kind: delta > 0 ? 'inc' : 'dec',
     delta,
-    valueAfter: roundAmount(value + delta),
+    valueAfter: addAmounts(value, delta),
   };
 }
 
@@ -36,7 +48,7 @@ export function computeSetChange(
   value: number,
   valueAfter: number,
 ): ValueChange {
-  return { kind: 'set', delta: roundAmount(valueAfter - value), valueAfter };
+  return { kind: 'set', delta: addAmounts(valueAfter, -value), valueAfter };
 }
 
 /** The delta is 0 because a reset counts nothing. */

@@ -11,18 +11,15 @@ import {
 } from './eventRepository';
 
 /**
- * Returns a `value` outside the bounds to the bound, with a `reset` that depends
- * only on the last event, so two phones create the same one. The caller holds a
+ * Makes the counter's events end at `value`, with a `reset` that depends only on
+ * the last event, so two phones create the same one. The caller holds a
  * transaction and saves the returned counter.
  */
-export async function resetToBounds(
+export async function resetToValue(
   database: Database,
   counter: Counter,
+  value: number,
 ): Promise<Counter> {
-  const bound = clampToBounds(counter.value, counter);
-  if (bound === counter.value) {
-    return counter;
-  }
   const [lastEvent] = await readEventsBefore(
     database,
     counter.id,
@@ -30,12 +27,16 @@ export async function resetToBounds(
     1,
   );
   if (!lastEvent) {
-    return { ...counter, value: bound, initialValue: bound };
+    return { ...counter, value, initialValue: value };
+  }
+  const tally = { value, lastEventDay: lastEvent.localDay };
+  if (lastEvent.valueAfter === value) {
+    return { ...counter, ...tally, lastSortKey: lastEvent.sortKey };
   }
 
   const reset: CountEvent = {
     ...lastEvent,
-    ...computeResetChange(bound),
+    ...computeResetChange(value),
     id: deriveId('bound', lastEvent.id),
     sortKey: lastEvent.sortKey + 1,
     origin: 'bound',
@@ -44,5 +45,13 @@ export async function resetToBounds(
   // It exists already if it came from a phone where `lastEvent` sorted earlier.
   await deleteEventRow(database, reset.id);
   await insertEvents(database, [reset]);
-  return { ...counter, value: bound, lastSortKey: reset.sortKey };
+  return { ...counter, ...tally, lastSortKey: reset.sortKey };
+}
+
+/** Returns a `value` outside the bounds to the bound; see `resetToValue`. */
+export function resetToBounds(
+  database: Database,
+  counter: Counter,
+): Promise<Counter> {
+  return resetToValue(database, counter, clampToBounds(counter.value, counter));
 }

@@ -24,13 +24,16 @@ const integerTextSchema = v.pipe(
   v.transform(Number),
 );
 
+/** It becomes a goal's amount. */
+const repetitionCountSchema = v.pipe(integerTextSchema, v.maxValue(MAX_AMOUNT));
+
 /** Loop 2.3.1 renamed the two frequency columns and added the ones after `Color`. */
 const habitSchema = v.object({
   Position: integerTextSchema,
   Name: v.pipe(v.string(), v.nonEmpty()),
-  NumRepetitions: v.optional(integerTextSchema),
+  NumRepetitions: v.optional(repetitionCountSchema),
   Interval: v.optional(integerTextSchema),
-  FrequencyNumerator: v.optional(integerTextSchema),
+  FrequencyNumerator: v.optional(repetitionCountSchema),
   FrequencyDenominator: v.optional(integerTextSchema),
   Color: v.pipe(v.string(), v.hexColor()),
   Type: v.optional(v.picklist(['YES_NO', 'NUMERICAL'])),
