@@ -1,19 +1,21 @@
 import { getDisplayedValue } from './autoReset';
 import type { Counter } from './counter';
-import {
-  filterTotals,
-  getDailyNet,
-  sumDailyNets,
-  type DailyTotal,
-} from './dailyTotal';
 import { computeGoalProgress, type GoalProgress } from './goal';
 import { includeOpenPeriod, type StreakLengths } from './goalStreak';
-import { getPeriodRange, type Calendar, type Period } from './period';
+import type { Calendar, Period } from './period';
 import { getDisplayedStreak } from './streak';
 
 export interface DisplayedStreak extends StreakLengths {
   /** The unit of both lengths. */
   period: Period;
+}
+
+/** The sums of a counter's deltas that its summary shows. */
+export interface CurrentNets {
+  /** Null when the user recorded nothing for today. */
+  todayNet: number | null;
+  /** The net of the goal's open period, or of today for a counter with no goal. */
+  periodNet: number;
 }
 
 /** A counter as the screens show it today. */
@@ -46,35 +48,18 @@ function summarizeStreak(
   };
 }
 
-/**
- * `counter.goalStreak` is advanced to today, and `recentTotals` covers today
- * and the goal's open period.
- */
+/** `counter.goalStreak` is advanced to today. */
 export function summarizeCounter(
   counter: Counter,
-  recentTotals: DailyTotal[],
+  { todayNet, periodNet }: CurrentNets,
   calendar: Calendar,
 ): CounterSummary {
   const { goal } = counter;
-  const { today, firstWeekday } = calendar;
-  const todayTotal = recentTotals.find(
-    total => total.localDay === today && total.userEventCount > 0,
-  );
-  const goalProgress =
-    goal &&
-    computeGoalProgress(
-      goal,
-      sumDailyNets(
-        filterTotals(
-          recentTotals,
-          getPeriodRange(today, goal.period, firstWeekday),
-        ),
-      ),
-    );
+  const goalProgress = goal && computeGoalProgress(goal, periodNet);
   return {
     counter,
     value: getDisplayedValue(counter, calendar),
-    todayNet: todayTotal ? getDailyNet(todayTotal) : null,
+    todayNet,
     streak: summarizeStreak(counter, goalProgress, calendar),
     goalProgress,
   };

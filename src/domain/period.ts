@@ -71,6 +71,9 @@ export function getPeriodRange(
   period: Period,
   firstWeekday: Weekday,
 ): DayRange {
+  if (period === 'day') {
+    return { firstDay: day, lastDay: day };
+  }
   const firstDay = getPeriodStart(day, period, firstWeekday);
   return { firstDay, lastDay: addDays(addPeriods(firstDay, period, 1), -1) };
 }

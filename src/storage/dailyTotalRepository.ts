@@ -49,6 +49,9 @@ export async function readDailyTotalsSince(
   database: Database,
   firstDayByCounterId: Map<string, LocalDay>,
 ): Promise<Map<string, DailyTotal[]>> {
+  if (firstDayByCounterId.size === 0) {
+    return new Map();
+  }
   const rows = await database.execute<DailyTotalRow & { counter_id: string }>(
     `SELECT counter_id, ${COLUMNS} FROM json_each(?) AS first_days
      CROSS JOIN daily_totals ON counter_id = first_days.key AND local_day >= first_days.value
@@ -77,6 +80,25 @@ export async function readActiveDays(
     [counterId, range.firstDay, range.lastDay],
   );
   return rows.map(row => row.local_day);
+}
+
+/** Each counter's last active day up to `lastDay`, or null, in one query. */
+export async function readLastActiveDays(
+  database: Database,
+  counterIds: string[],
+  lastDay: LocalDay,
+): Promise<Map<string, LocalDay | null>> {
+  if (counterIds.length === 0) {
+    return new Map();
+  }
+  const rows = await database.execute<{ id: string; day: string | null }>(
+    `SELECT ids.value AS id, (
+       SELECT MAX(local_day) FROM daily_totals
+       WHERE counter_id = ids.value AND local_day <= ? AND active_event_count > 0
+     ) AS day FROM json_each(?) AS ids`,
+    [lastDay, JSON.stringify(counterIds)],
+  );
+  return new Map(rows.map(row => [row.id, row.day]));
 }
 
 /** Counts whole days, so it includes the earlier events of the day of `sortKey`. */
