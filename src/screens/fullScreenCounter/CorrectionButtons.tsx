@@ -9,7 +9,7 @@ import { StepButton } from '../../components/StepButton';
 import type { CounterSummary } from '../../domain/counterSummary';
 import { useUndoEntry } from '../../hooks/useUndoEntry';
 import { useCounterScheme } from '../../theme/ThemeProvider';
-import { RADII, SPACING } from '../../theme/tokens';
+import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../theme/tokens';
 
 interface Props {
   summary: CounterSummary;
@@ -57,7 +57,13 @@ export function CorrectionButtons({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.medium },
-  button: { flex: 1, minHeight: 64, padding: SPACING.small },
+  // Yoga grows a button from its `minWidth`, so equal widths need equal minimums.
+  button: {
+    flex: 1,
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: 64,
+    padding: SPACING.small,
+  },
   undo: {
     flexDirection: 'row',
     flexWrap: 'wrap',
