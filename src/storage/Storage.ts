@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 import type { Database } from '../services/Database';
 import { migrateDatabase } from './migrations/migrateDatabase';
+import { dropStagingTable } from './stagedEvents';
 import { runInTransaction } from './transaction';
 
 /** `synchronous = FULL` makes a commit survive a power loss. */
@@ -29,6 +30,8 @@ async function prepareDatabase(database: Database): Promise<Database> {
       await database.execute(pragma);
     }
     await migrateDatabase(database);
+    // A process that ended during an import leaves it. On a full disk, the next launch retries.
+    await dropStagingTable(database).catch(() => undefined);
     return database;
   } catch (error) {
     database.close();

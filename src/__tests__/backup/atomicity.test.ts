@@ -107,6 +107,15 @@ describe('staging', () => {
     expect(await hasStagingTable(app)).toBe(false);
   });
 
+  it('leaves no staging table after a relaunch', async () => {
+    const app = await createProStore();
+    await stageContent(app, BACKUP_TEXT);
+
+    await app.relaunch();
+
+    expect(await hasStagingTable(app)).toBe(false);
+  });
+
   it('counts a tap while the user reads the summary', async () => {
     const app = await createDivergedStore();
     await stageContent(app, BACKUP_TEXT);
