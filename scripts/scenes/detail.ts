@@ -18,9 +18,9 @@ function openDetail(counterName: string, ...steps: Step[]): Step {
 const openMenu: Step = ({ t, pressControl }) =>
   pressControl(t('detail.moreActions'));
 const openSetValue: Step = ({ t, pressControl }) =>
-  pressControl(t('detail.setValue.title'));
+  pressControl(t('detail.setValue.action'));
 const openAddEntry: Step = ({ t, pressControl }) =>
-  pressControl(t('detail.addEntry.title'));
+  pressControl(t('detail.addEntry.action'));
 const openFullScreen: Step = ({ t, pressControl }) =>
   pressControl(t('detail.fullScreen'));
 const selectEarlier: Step = ({ t, pressControl }) =>

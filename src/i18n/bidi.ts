@@ -1,5 +1,7 @@
 const FIRST_STRONG_ISOLATE = '\u2068';
 const POP_DIRECTIONAL_ISOLATE = '\u2069';
+const RIGHT_TO_LEFT_MARK = '\u200F';
+const NO_BREAK_SPACE = '\u00A0';
 
 /** The Hebrew and Arabic blocks, and the right-to-left mark. */
 const RTL_CHARACTER = /[\u0590-\u08FF\u200F]/;
@@ -10,6 +12,11 @@ const RTL_CHARACTER = /[\u0590-\u08FF\u200F]/;
  */
 export function isolateText(text: string): string {
   return `${FIRST_STRONG_ISOLATE}${text}${POP_DIRECTIONAL_ISOLATE}`;
+}
+
+/** Puts `parts` on one line with the first on the right, whatever their scripts. */
+export function joinRightToLeft(parts: readonly string[]): string {
+  return RIGHT_TO_LEFT_MARK + parts.map(isolateText).join(NO_BREAK_SPACE);
 }
 
 export function hasRtlCharacter(text: string): boolean {

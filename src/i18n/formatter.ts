@@ -6,7 +6,7 @@ import {
   type Weekday,
 } from '../domain/localDay';
 import { removeDirectionMarks } from '../domain/text';
-import { isolateText } from './bidi';
+import { joinRightToLeft } from './bidi';
 import { LANGUAGES } from './languages';
 import type { Locale } from './locale';
 
@@ -69,6 +69,8 @@ export interface Formatter {
   formatSignedAmount: (amount: number) => string;
   /** `5 kg`, or `5` when `unit` is empty. */
   formatAmountWithUnit: (amount: number, unit: string) => string;
+  /** `+5 kg` for an `amountText` of `+5`. */
+  appendUnit: (amountText: string, unit: string) => string;
   /** `18%` for a `fraction` of 0.18. */
   formatPercent: (fraction: number) => string;
   /** `+18%`, `-50%` or `0%`. */
@@ -136,13 +138,13 @@ export function createFormatter(locale: Locale): Formatter {
     return amountFormat.format(roundToHundredths(amount));
   }
 
-  function formatAmountWithUnit(amount: number, unit: string): string {
-    const text = formatAmount(amount);
+  function appendUnit(amountText: string, unit: string): string {
     if (unit === '') {
-      return text;
+      return amountText;
     }
-    // The direction mark before a minus sign must not set the phrase's direction.
-    return `${direction === 'rtl' ? isolateText(text) : text} ${unit}`;
+    return direction === 'rtl'
+      ? joinRightToLeft([amountText, unit])
+      : `${amountText} ${unit}`;
   }
 
   return {
@@ -150,7 +152,9 @@ export function createFormatter(locale: Locale): Formatter {
     formatAmountInput: amount =>
       removeDirectionMarks(inputFormat.format(roundToHundredths(amount))),
     formatSignedAmount: amount => formatSigned(amountFormat, amount),
-    formatAmountWithUnit,
+    formatAmountWithUnit: (amount, unit) =>
+      appendUnit(formatAmount(amount), unit),
+    appendUnit,
     formatPercent: fraction =>
       percentFormat.format(roundToHundredths(fraction)),
     formatSignedPercent: fraction => formatSigned(percentFormat, fraction),

@@ -50,9 +50,9 @@ describe('numbers', () => {
     expect(buildFormatter().formatAmountWithUnit(5, unit)).toBe(expectedText);
   });
 
-  it('isolates a negative amount from its unit in Arabic', () => {
-    expect(buildFormatter('ar-MA').formatAmountWithUnit(-5, 'درهم')).toBe(
-      '\u2068\u200E-5\u2069 درهم',
+  it('isolates an amount and its unit, and orders them right-to-left in Arabic', () => {
+    expect(buildFormatter('ar-MA').formatAmountWithUnit(-5, '°C')).toBe(
+      '\u200F\u2068\u200E-5\u2069\u00A0\u2068°C\u2069',
     );
   });
 

@@ -49,14 +49,14 @@ export function EntryActions({ summary, onAddEntry }: Props): ReactElement {
       />
       <Chip
         icon={hasIcons ? CalendarPlus : undefined}
-        label={t('detail.addEntry.title')}
+        label={t('detail.addEntry.action')}
         onPress={onAddEntry}
         isCompact
         style={styles.chip}
       />
       <Chip
         icon={hasIcons ? Hash : undefined}
-        label={t('detail.setValue.title')}
+        label={t('detail.setValue.action')}
         onPress={openSetValue}
         isCompact
         style={styles.chip}

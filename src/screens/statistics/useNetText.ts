@@ -4,9 +4,9 @@ import { useFormatter } from '../../i18n/LocaleProvider';
 /** Returns a function that gives `+40 reps` for a net, and `No entries` for null. */
 export function useNetText(unit: string): (net: number | null) => string {
   const { t } = useTranslation();
-  const { formatSignedAmount } = useFormatter();
+  const { formatSignedAmount, appendUnit } = useFormatter();
   return net =>
     net === null
       ? t('statistics.noEntries')
-      : `${formatSignedAmount(net)} ${unit}`.trimEnd();
+      : appendUnit(formatSignedAmount(net), unit);
 }
