@@ -19,10 +19,10 @@ export function createUserEvent(
   context: TimeContext,
 ): CountEvent {
   return {
-    ...change,
-    ...getEventTime(timestamp, context),
     id: createId(),
     counterId,
+    ...change,
+    ...getEventTime(timestamp, context),
     sortKey: getNextSortKey(previousSortKey, timestamp),
     origin: 'user',
     recordedDay: context.today,

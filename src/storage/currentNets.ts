@@ -41,11 +41,12 @@ export async function readAllCurrentNets(
   periodByCounterId: Record<string, DayRange>,
   today: LocalDay,
 ): Promise<Map<string, CurrentNets>> {
+  // The join yields its rows in `rowid` order, so grouping by it needs no sort.
   const rows = await database.execute<NetsRow & { counter_id: string }>(
     `SELECT counter_id, ${COLUMNS} FROM json_each(?) AS periods
      CROSS JOIN daily_totals ON counter_id = periods.key
        AND local_day BETWEEN periods.value ->> 'firstDay' AND periods.value ->> 'lastDay'
-     GROUP BY counter_id`,
+     GROUP BY periods.rowid`,
     [today, JSON.stringify(periodByCounterId)],
   );
   return new Map(rows.map(row => [row.counter_id, decodeNets(row)]));

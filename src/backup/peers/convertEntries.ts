@@ -37,10 +37,10 @@ export function createEntryConverter(
       entry.time === previousEntry?.time ? occurrenceIndex + 1 : 0;
     const time = getEntryTime(entry, context);
     const event: CountEvent = {
-      ...time,
-      ...computeDeltaChange(previousEvent?.valueAfter ?? 0, entry.amount),
       id: deriveId(counterId, entry.time, occurrenceIndex),
       counterId,
+      ...time,
+      ...computeDeltaChange(previousEvent?.valueAfter ?? 0, entry.amount),
       sortKey: getNextSortKey(previousEvent?.sortKey ?? null, time.timestamp),
       origin: 'user',
       recordedDay: null,
