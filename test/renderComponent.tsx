@@ -1,6 +1,6 @@
 import { render, type RenderResult } from '@testing-library/react-native';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { DialogProvider } from '../src/components/DialogProvider';
+import { DialogProvider } from '../src/components/dialog/DialogProvider';
 import { ToastHost } from '../src/components/Toast';
 import { DEFAULT_SETTINGS } from '../src/domain/settings';
 import { createI18n } from '../src/i18n/createI18n';

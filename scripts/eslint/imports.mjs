@@ -32,6 +32,12 @@ const REACT_PATTERN = {
   message: 'This file must run without React and React Native.',
 };
 
+const OTHER_SCREEN_PATTERN = {
+  regex: '^\\.\\./(?!\\.\\./|shared/)',
+  message:
+    'Code that two screens use belongs in components, hooks or screens/shared.',
+};
+
 const PRODUCTION_PATTERNS = [
   {
     regex: '^(\\.\\.?/)+(dev|test|e2e|scripts|__tests__)/',
@@ -79,6 +85,10 @@ export const importConfigs = [
       ...(REACT_FREE_LAYERS.includes(layer) ? [REACT_PATTERN] : []),
     ]),
   ),
+  restrictImports('src/screens/*/*', [
+    createLayerPattern('screens', ALLOWED_LAYERS.screens),
+    OTHER_SCREEN_PATTERN,
+  ]),
   restrictImports('src/i18n/**/*.ts', [
     createLayerPattern('i18n', ALLOWED_LAYERS.i18n),
     REACT_PATTERN,

@@ -22,8 +22,6 @@ interface Props {
   /** Shows a spinner and ignores presses. */
   isLoading?: boolean;
   isDisabled?: boolean;
-  /** The accessible name, where it differs from `label`. */
-  accessibleName?: string;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -34,14 +32,13 @@ export function Button({
   icon,
   isLoading = false,
   isDisabled = false,
-  accessibleName = label,
   style,
 }: Props): ReactElement {
   const backgroundColor = useColor(VARIANT_COLORS[variant].background);
   const labelColor = useColor(VARIANT_COLORS[variant].label);
   return (
     <PressableScale
-      aria-label={accessibleName}
+      aria-label={label}
       aria-busy={isLoading}
       disabled={isDisabled}
       pressedScale={0.98}

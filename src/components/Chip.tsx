@@ -11,7 +11,6 @@ interface Props {
   onPress: () => void;
   /** Omit it for a chip that performs an action. */
   isSelected?: boolean;
-  role?: 'button' | 'tab' | 'radio' | 'checkbox';
   icon?: IconComponent;
   isDisabled?: boolean;
   /** Narrow padding, for chips that stretch to share a row. */
@@ -26,7 +25,6 @@ export function Chip({
   label,
   onPress,
   isSelected,
-  role = 'button',
   icon,
   isDisabled = false,
   isCompact = false,
@@ -34,7 +32,6 @@ export function Chip({
   style,
 }: Props): ReactElement {
   const { colors } = useTheme();
-  const isCheckable = role === 'radio' || role === 'checkbox';
   const unselectedColor = isSelected === undefined ? 'text' : 'textMuted';
   const labelColor = isSelected ? 'onPrimary' : unselectedColor;
   const colorStyle = isSelected
@@ -43,10 +40,8 @@ export function Chip({
 
   return (
     <PressableScale
-      role={role}
       aria-label={accessibleName}
-      aria-checked={isCheckable ? isSelected : undefined}
-      aria-selected={isCheckable ? undefined : isSelected}
+      aria-selected={isSelected}
       disabled={isDisabled}
       onPress={() => onPress()}
       style={[styles.target, style]}

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import type { Color } from '../theme/ThemeProvider';
 import { SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
 import type { IconComponent } from './Icon';
@@ -9,6 +10,8 @@ interface Props {
   title: string;
   message?: string;
   icon?: IconComponent;
+  iconColor?: Color;
+  iconBackgroundColor?: Color;
   /** Drawn in place of `icon`. */
   illustration?: ReactNode;
   style?: StyleProp<ViewStyle>;
@@ -21,13 +24,23 @@ export function EmptyState({
   title,
   message,
   icon,
+  iconColor,
+  iconBackgroundColor,
   illustration,
   style,
   children,
 }: Props): ReactElement {
   return (
     <View style={[styles.container, style]}>
-      {illustration ?? (icon && <IconTile icon={icon} size={80} />)}
+      {illustration ??
+        (icon && (
+          <IconTile
+            icon={icon}
+            size={80}
+            color={iconColor}
+            backgroundColor={iconBackgroundColor}
+          />
+        ))}
       <View style={styles.block}>
         <AppText role="heading" variant="headline" isCentered>
           {title}

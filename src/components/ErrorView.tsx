@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
-import { IconTile } from './IconTile';
 
 interface Props {
   /** `title` and `message` default to a failed read. */
@@ -16,14 +15,9 @@ export function ErrorView({ title, message, onRetry }: Props): ReactElement {
   const { t } = useTranslation();
   return (
     <EmptyState
-      illustration={
-        <IconTile
-          icon={TriangleAlert}
-          size={80}
-          color="danger"
-          backgroundColor="dangerTint"
-        />
-      }
+      icon={TriangleAlert}
+      iconColor="danger"
+      iconBackgroundColor="dangerTint"
       title={title ?? t('common.loadFailed')}
       message={message ?? t('common.loadFailedMessage')}
     >

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import {
   type StyleProp,
   StyleSheet,
@@ -9,12 +9,11 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { type Color, useColor } from '../theme/ThemeProvider';
-import { FONTS } from '../theme/tokens';
+import { FONTS, MAX_NUMBER_FONT_SCALE } from '../theme/tokens';
 import { AppText } from './AppText';
 import { computeFittingFontSize, LETTER_SPACING_EM } from './numberMetrics';
+import { useMeasuredWidth } from './useMeasuredWidth';
 
-/** These numbers are large already, so they follow the font scale only in part. */
-const MAX_FONT_SCALE = 1.3;
 const LINE_HEIGHT_EM = 1.22;
 const UNIT_GAP = 6;
 
@@ -56,13 +55,13 @@ export function FittedNumber({
 }: Props): ReactElement {
   const { fontScale, width: windowWidth } = useWindowDimensions();
   // It is 0 before the first layout and while the screen is hidden.
-  const [measuredWidth, setMeasuredWidth] = useState(0);
-  const [unitWidth, setUnitWidth] = useState(0);
+  const [measuredWidth, onLayout] = useMeasuredWidth();
+  const [unitWidth, onUnitLayout] = useMeasuredWidth();
   const fontSize = computeFittingFontSize(
     text,
     measuredWidth || windowWidth,
-    maxFontSize * Math.min(fontScale, MAX_FONT_SCALE),
-    unit === '' ? 0 : unitWidth + UNIT_GAP,
+    maxFontSize * Math.min(fontScale, MAX_NUMBER_FONT_SCALE),
+    unit === '' ? 0 : Math.ceil(unitWidth) + UNIT_GAP,
   );
   const numberStyle: NumberStyle = {
     color: useColor(color),
@@ -77,7 +76,7 @@ export function FittedNumber({
     <View
       accessible
       aria-label={accessibleName}
-      onLayout={event => setMeasuredWidth(event.nativeEvent.layout.width)}
+      onLayout={onLayout}
       style={[styles.line, isCentered && styles.centered, style]}
     >
       {renderNumber?.(numberStyle) ?? (
@@ -89,9 +88,7 @@ export function FittedNumber({
         <AppText
           variant="callout"
           color="textMuted"
-          onLayout={event =>
-            setUnitWidth(Math.ceil(event.nativeEvent.layout.width))
-          }
+          onLayout={onUnitLayout}
           style={styles.unit}
         >
           {unit}

@@ -18,6 +18,7 @@ import { MAX_CONTENT_WIDTH, SPACING } from '../theme/tokens';
 import { Divider } from './Divider';
 import { FieldScrollView } from './FieldScrollView';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { useBottomPadding, useTopAndSidePadding } from './useSafeAreaPadding';
 
 interface Props extends ScreenHeaderProps {
   /** Replaces the standard header; `null` shows none. */
@@ -37,11 +38,6 @@ interface Props extends ScreenHeaderProps {
   children?: ReactNode;
 }
 
-/** The padding that keeps content clear of the home indicator or navigation bar. */
-export function useBottomPadding(): number {
-  return Math.max(useSafeAreaInsets().bottom + SPACING.small, SPACING.large);
-}
-
 export function Screen({
   header,
   footer,
@@ -57,10 +53,7 @@ export function Screen({
   const bottomPadding = useBottomPadding();
   const [isScrolled, setIsScrolled] = useState(false);
   const backgroundStyle = { backgroundColor: useColor(backgroundColor) };
-  const insetStyle = {
-    paddingTop: insets.top,
-    paddingHorizontal: Math.max(insets.left, insets.right),
-  };
+  const insetStyle = useTopAndSidePadding();
 
   return (
     <View style={[styles.fill, backgroundStyle]}>

@@ -2,7 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../theme/tokens';
+import { MAX_HEADER_FONT_SCALE, SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
 import { BackIcon } from './directionalIcons';
 import { IconButton } from './IconButton';
@@ -51,7 +51,7 @@ export function ScreenHeader({
             variant="header"
             role="heading"
             numberOfLines={2}
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
           >
             {title}
           </AppText>

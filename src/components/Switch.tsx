@@ -9,22 +9,15 @@ interface Props {
   label: string;
   isOn: boolean;
   onChange: (isOn: boolean) => void;
-  isDisabled?: boolean;
 }
 
 /** For a row that has another action too; otherwise use `SwitchRow`. */
-export function Switch({
-  label,
-  isOn,
-  onChange,
-  isDisabled = false,
-}: Props): ReactElement {
+export function Switch({ label, isOn, onChange }: Props): ReactElement {
   return (
     <PressableScale
       role="switch"
       aria-label={label}
       aria-checked={isOn}
-      disabled={isDisabled}
       onPress={() => onChange(!isOn)}
       style={styles.target}
     >

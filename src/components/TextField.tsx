@@ -11,7 +11,7 @@ import { useLayoutDirection } from '../i18n/LocaleProvider';
 import { useTheme } from '../theme/ThemeProvider';
 import { FONTS, RADII, SPACING, TYPOGRAPHY } from '../theme/tokens';
 import { AppText } from './AppText';
-import { FieldError } from './FieldError';
+import { FieldErrorText } from './FieldErrorText';
 import { useFieldReveal } from './FieldScrollView';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
@@ -78,7 +78,7 @@ export function TextField({
         />
         {trailing}
       </View>
-      {error ? <FieldError message={error} /> : null}
+      {error ? <FieldErrorText message={error} /> : null}
       {!error && hint !== undefined && (
         <AppText variant="caption" color="textMuted" style={styles.caption}>
           {hint}

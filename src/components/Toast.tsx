@@ -30,9 +30,9 @@ const TOAST_KINDS = {
 const SLIDE_ANIMATION = { type: 'timing', duration: DURATIONS.dialog } as const;
 const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
 
-export type ToastKind = keyof typeof TOAST_KINDS;
+type ToastKind = keyof typeof TOAST_KINDS;
 
-export interface ToastOptions {
+interface ToastOptions {
   kind: ToastKind;
   message: string;
 }

@@ -2,11 +2,16 @@ import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useAppState } from './useStateStore';
 
-/** Closes the screen, once it has focus, after its counter is deleted or archived. */
-export function useCloseWhenRemoved(counterId: string): void {
+/**
+ * Closes the screen, once it has focus, after its counter is deleted or
+ * archived. `counterId` is undefined for a counter that is not saved yet.
+ */
+export function useCloseWhenRemoved(counterId: string | undefined): void {
   const navigation = useNavigation();
   const isRemoved = useAppState(
-    state => state.summaries.get(counterId)?.counter.archived ?? true,
+    state =>
+      counterId !== undefined &&
+      (state.summaries.get(counterId)?.counter.archived ?? true),
   );
 
   useFocusEffect(

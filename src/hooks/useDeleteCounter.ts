@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useConfirm } from '../components/DialogProvider';
+import { useConfirm } from '../components/dialog/useConfirm';
 import type { Counter } from '../domain/counter';
 import { deleteCounter } from '../state/counters';
 import { useRunAction } from './useRunAction';

@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useConfirm } from '../components/DialogProvider';
+import { useConfirm } from '../components/dialog/useConfirm';
 import { showToast } from '../components/Toast';
 import type { CountEvent } from '../domain/countEvent';
 import { deleteEntry } from '../state/historyEdits';

@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
-import { useConfirmDiscard } from '../components/DialogProvider';
+import { useConfirmDiscard } from '../components/dialog/useConfirm';
 
 /**
  * While `isEdited`, asks before Close, Android back or the iOS back swipe leaves

@@ -1,14 +1,9 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackupTooLargeError } from '../backup/writeBackup';
 import { showToast } from '../components/Toast';
-import {
-  exportData,
-  loadUserEventCount,
-  type ExportFormat,
-} from '../state/exporting';
+import { exportData, type ExportFormat } from '../state/exporting';
 import { useCancellableTask, type CancellableTask } from './useCancellableTask';
-import { useAppState, useStateStore } from './useStateStore';
 
 export type ExportProblem = 'tooLarge' | 'writeFailed';
 
@@ -17,17 +12,6 @@ interface ExportControls {
   /** Why the last export failed, under its format. */
   problems: Partial<Record<ExportFormat, ExportProblem>>;
   startExport: (format: ExportFormat) => void;
-}
-
-/** Null until it has loaded. */
-export function useUserEventCount(): number | null {
-  const store = useStateStore();
-  const summaries = useAppState(state => state.summaries);
-  const [eventCount, setEventCount] = useState<number | null>(null);
-  useEffect(() => {
-    loadUserEventCount(store).then(setEventCount, store.services.logError);
-  }, [store, summaries]);
-  return eventCount;
 }
 
 export function useExport(): ExportControls {

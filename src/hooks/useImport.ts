@@ -35,7 +35,7 @@ interface ImportControls {
 
 const FIRST_STEP: ImportStep = { name: 'start', problem: null };
 
-function toProblem(error: unknown): ImportProblem {
+function toImportProblem(error: unknown): ImportProblem {
   return error instanceof ImportError
     ? error
     : { reason: 'readFailed', location: {} };
@@ -56,7 +56,7 @@ export function useImport(): ImportControls {
           setStep({ name: 'summary', staged, hasFailed: false });
         }
       },
-      error => setStep({ name: 'start', problem: toProblem(error) }),
+      error => setStep({ name: 'start', problem: toImportProblem(error) }),
     );
   }
 

@@ -6,7 +6,7 @@ import {
 } from './useBillingRequest';
 import { useServices } from './useStateStore';
 
-export type PaywallNotice = Exclude<BillingResult, 'success'>;
+type PaywallNotice = Exclude<BillingResult, 'success'>;
 
 interface Paywall {
   /** Undefined while it loads, and null if the store gave none. */

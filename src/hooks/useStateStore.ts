@@ -1,4 +1,4 @@
-import { createContext, useContext } from 'react';
+import { createContext, use } from 'react';
 import { useStore } from 'zustand';
 import type { Services } from '../services/Services';
 import type { AppState, StateStore } from '../state/StateStore';
@@ -6,9 +6,9 @@ import type { AppState, StateStore } from '../state/StateStore';
 export const StateStoreContext = createContext<StateStore | null>(null);
 
 export function useStateStore(): StateStore {
-  const store = useContext(StateStoreContext);
+  const store = use(StateStoreContext);
   if (store === null) {
-    throw new Error('useStateStore was called outside StateStoreContext');
+    throw new Error('useStateStore requires a StateStoreContext');
   }
   return store;
 }

@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import { isAtBound } from '../domain/bounds';
 import type { StepKind } from '../domain/countEvent';
+import { isStepAllowed } from '../domain/step';
 import { useFormatter } from '../i18n/LocaleProvider';
 import { stepCounter } from '../state/counting';
 import type { StateStore } from '../state/StateStore';
@@ -15,19 +15,6 @@ interface StepControls {
   rejectionCount: number;
 }
 
-function isStepAllowed(
-  store: StateStore,
-  counterId: string,
-  kind: StepKind,
-): boolean {
-  const summary = store.getState().summaries.get(counterId);
-  return (
-    summary !== undefined &&
-    !summary.counter.locked &&
-    !isAtBound(summary.value, summary.counter, kind)
-  );
-}
-
 export function useStepCounter(counterId: string): StepControls {
   const runAction = useRunAction();
   const playHaptic = useHaptics();
@@ -37,8 +24,9 @@ export function useStepCounter(counterId: string): StepControls {
   const applyStep = useCallback(
     (kind: StepKind) => {
       async function stepWithFeedback(store: StateStore): Promise<void> {
+        const current = store.getState().summaries.get(counterId);
         // The tick is press feedback, so it does not wait for the commit.
-        if (isStepAllowed(store, counterId, kind)) {
+        if (current && isStepAllowed(current.value, current.counter, kind)) {
           playHaptic('tick');
         }
         const { summary, milestone } = await stepCounter(

@@ -5,7 +5,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
-import { DialogProvider } from '../components/DialogProvider';
+import { DialogProvider } from '../components/dialog/DialogProvider';
 import { useServices } from '../hooks/useStateStore';
 import { AddEntryScreen } from '../screens/addEntry/AddEntryScreen';
 import { ArchiveScreen } from '../screens/archive/ArchiveScreen';
@@ -16,8 +16,8 @@ import { CounterDetailScreen } from '../screens/counterDetail/CounterDetailScree
 import { CounterEditorScreen } from '../screens/counterEditor/CounterEditorScreen';
 import { FullScreenCounterScreen } from '../screens/fullScreenCounter/FullScreenCounterScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
-import { PaywallScreen } from '../screens/pro/PaywallScreen';
-import { ReminderEditorScreen } from '../screens/reminders/ReminderEditorScreen';
+import { PaywallScreen } from '../screens/paywall/PaywallScreen';
+import { ReminderEditorScreen } from '../screens/reminderEditor/ReminderEditorScreen';
 import { AboutScreen } from '../screens/settings/AboutScreen';
 import { LanguageScreen } from '../screens/settings/LanguageScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';

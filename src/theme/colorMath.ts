@@ -8,7 +8,7 @@ export const BLACK = '#000000';
 export const WHITE = '#FFFFFF';
 
 /** WCAG AA for text. */
-export const MIN_TEXT_CONTRAST = 4.5;
+const MIN_TEXT_CONTRAST = 4.5;
 
 const ADJUSTMENT_STEP_COUNT = 50;
 
@@ -41,9 +41,13 @@ export function ensureContrast(
   backgrounds: readonly [string, ...string[]],
   minContrast = MIN_TEXT_CONTRAST,
 ): string {
-  const extreme = getGlyphColor(backgrounds[0]);
+  const targetColor = getGlyphColor(backgrounds[0]);
   for (let step = 0; step < ADJUSTMENT_STEP_COUNT; step += 1) {
-    const candidate = blendColors(extreme, color, step / ADJUSTMENT_STEP_COUNT);
+    const candidate = blendColors(
+      targetColor,
+      color,
+      step / ADJUSTMENT_STEP_COUNT,
+    );
     if (
       backgrounds.every(
         background => getContrast(candidate, background) >= minContrast,
@@ -52,5 +56,5 @@ export function ensureContrast(
       return candidate;
     }
   }
-  return extreme;
+  return targetColor;
 }

@@ -37,23 +37,23 @@ function deriveColors(palette: Palette): ThemeColors {
     warningTint: createTint(BRAND_COLORS.amber),
     successTint: createTint(DARK_PALETTE.success),
   };
-  const makeReadable = (color: string): string =>
+  const ensureTextContrast = (color: string): string =>
     ensureContrast(color, [
       palette.background,
       palette.surface,
       palette.surfaceRaised,
       ...Object.values(tints),
     ]);
-  const danger = makeReadable(palette.danger);
+  const danger = ensureTextContrast(palette.danger);
 
   return {
     ...palette,
     ...tints,
-    textMuted: makeReadable(palette.textMuted),
-    link: makeReadable(palette.link),
-    streak: makeReadable(palette.streak),
-    warning: makeReadable(palette.warning),
-    success: makeReadable(palette.success),
+    textMuted: ensureTextContrast(palette.textMuted),
+    link: ensureTextContrast(palette.link),
+    streak: ensureTextContrast(palette.streak),
+    warning: ensureTextContrast(palette.warning),
+    success: ensureTextContrast(palette.success),
     danger,
     onDanger: getGlyphColor(danger),
     onPrimary: ensureContrast(palette.onPrimary, [palette.primary]),

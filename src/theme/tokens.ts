@@ -26,6 +26,11 @@ export const MAX_CONTENT_WIDTH = 640;
 
 export const MAX_DIALOG_WIDTH = 400;
 
+/** A counter's value is large already, so it follows the font scale only this far. */
+export const MAX_NUMBER_FONT_SCALE = 1.3;
+/** A header does not scroll, so a larger one would hide the content. */
+export const MAX_HEADER_FONT_SCALE = 1.4;
+
 export const DISABLED_OPACITY = 0.4;
 
 export const SCRIM_OPACITY = 0.55;

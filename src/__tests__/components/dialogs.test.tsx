@@ -9,13 +9,11 @@ import { useState } from 'react';
 import { TextInput } from 'react-native';
 import { renderComponent } from '../../../test/renderComponent';
 import { Button } from '../../components/Button';
-import {
-  useActionMenu,
-  useConfirm,
-  useDialog,
-  useDialogAutoFocus,
-  useDialogDiscardGuard,
-} from '../../components/DialogProvider';
+import { useActionMenu } from '../../components/dialog/useActionMenu';
+import { useConfirm } from '../../components/dialog/useConfirm';
+import { useDialog } from '../../components/dialog/useDialog';
+import { useDialogAutoFocus } from '../../components/dialog/useDialogAutoFocus';
+import { useDialogDiscardGuard } from '../../components/dialog/useDialogDiscardGuard';
 import { TextField } from '../../components/TextField';
 import { showToast } from '../../components/Toast';
 

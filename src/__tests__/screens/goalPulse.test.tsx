@@ -1,5 +1,5 @@
 import { act, render, screen } from '@testing-library/react-native';
-import { GoalPulse } from '../../screens/counterDetail/GoalPulse';
+import { GoalPulse } from '../../components/GoalPulse';
 
 const RESTING_STYLE = { transform: [{ scale: 1 }] };
 

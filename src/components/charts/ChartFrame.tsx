@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../theme/ThemeProvider';
 import { SPACING } from '../../theme/tokens';
+import type { LayoutHandler } from '../useMeasuredWidth';
 import { CANVAS_OUTSET, ChartCanvas } from './ChartCanvas';
 import { ChartReadout, type ReadoutChartProps } from './ChartReadout';
 import { ChartTouchArea } from './ChartTouchArea';
@@ -15,7 +16,6 @@ import {
 } from './plot';
 import { TimeAxis } from './TimeAxis';
 import { useChartSelection } from './useChartSelection';
-import type { LayoutHandler } from './useMeasuredWidth';
 import { ValueAxis } from './ValueAxis';
 
 export interface TimeChartProps extends ReadoutChartProps {

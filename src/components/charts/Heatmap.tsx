@@ -1,13 +1,13 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING, TYPOGRAPHY } from '../../theme/tokens';
+import { useMeasuredWidth } from '../useMeasuredWidth';
 import { ChartReadout, type ReadoutChartProps } from './ChartReadout';
 import { ChartText, useChartFontScale } from './ChartText';
 import { ChartTouchArea } from './ChartTouchArea';
 import { HeatmapCells, type HeatmapCell } from './HeatmapCells';
 import { findCellIndex } from './heatmapLayout';
 import { useChartSelection } from './useChartSelection';
-import { useMeasuredWidth } from './useMeasuredWidth';
 
 /** A label is centred on its column, and may be wider than it. */
 const COLUMN_LABEL_WIDTH = 40;

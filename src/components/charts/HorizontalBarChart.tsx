@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../theme/ThemeProvider';
 import { SPACING } from '../../theme/tokens';
+import { useMeasuredWidth } from '../useMeasuredWidth';
 import { ChartCanvas } from './ChartCanvas';
 import { MIN_BAR_LENGTH } from './chartPaths';
 import { ChartText } from './ChartText';
-import { useMeasuredWidth } from './useMeasuredWidth';
 import { getExtent, getFraction } from './valueScale';
 
 const ROW_HEIGHT = 28;
@@ -14,7 +14,7 @@ const BAR_HEIGHT = 14;
 const BAR_RADIUS = 4;
 const MUTED_OPACITY = 0.5;
 
-export interface HorizontalBar {
+interface HorizontalBar {
   label: string;
   value: number;
   valueText: string;

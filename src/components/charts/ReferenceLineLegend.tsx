@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../theme/ThemeProvider';
 import { SPACING } from '../../theme/tokens';
-import { AppText } from '../AppText';
 import { DASH_INTERVALS } from './BarChart';
+import { ChartCaption } from './ChartCaption';
 
 const [DASH_LENGTH, GAP_LENGTH] = DASH_INTERVALS;
 
@@ -21,9 +21,7 @@ export function ReferenceLineLegend({ label }: Props): ReactElement {
         <View style={dashStyle} />
         <View style={dashStyle} />
       </View>
-      <AppText variant="caption" color="textMuted" style={styles.label}>
-        {label}
-      </AppText>
+      <ChartCaption style={styles.label}>{label}</ChartCaption>
     </View>
   );
 }

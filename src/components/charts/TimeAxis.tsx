@@ -28,10 +28,9 @@ export function TimeAxis({ plot, getLabel }: Props): ReactElement {
     );
   }
 
-  const bandIndexes = bandCount <= MAX_LABEL_COUNT && [
-    ...Array(bandCount).keys(),
-  ];
-  if (bandIndexes && canFitLabels(bandIndexes)) {
+  const bandIndexes =
+    bandCount <= MAX_LABEL_COUNT ? [...Array(bandCount).keys()] : null;
+  if (bandIndexes !== null && canFitLabels(bandIndexes)) {
     return (
       <View aria-hidden style={[styles.axis, { width }]}>
         {bandIndexes.map(index => (

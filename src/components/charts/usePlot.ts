@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
+import { useMeasuredWidth, type LayoutHandler } from '../useMeasuredWidth';
 import type { Plot } from './plot';
-import { useMeasuredWidth, type LayoutHandler } from './useMeasuredWidth';
 import type { ValueScale } from './valueScale';
 
 /** A plot as wide as the view that has the handler. */

@@ -3,7 +3,7 @@ import { fromHundredths, toHundredths } from '../../domain/amount';
 const MAX_INTERVAL_COUNT = 4;
 const STEP_MULTIPLIERS = [1, 2, 5];
 
-export interface Extent {
+interface Extent {
   min: number;
   max: number;
 }

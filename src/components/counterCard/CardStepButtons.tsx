@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { isAtBound } from '../../domain/bounds';
 import type { CounterFields } from '../../domain/counter';
 import type { StepKind } from '../../domain/countEvent';
+import { isStepAllowed } from '../../domain/step';
 import { RADII, SPACING } from '../../theme/tokens';
 import { StepButton } from '../StepButton';
 import { useIsCardStacked } from './useIsCardStacked';
@@ -36,7 +36,7 @@ export function CardStepButtons({
           counterName={counter.name}
           color={counter.color}
           iconSize={iconSize}
-          isDimmed={counter.locked || isAtBound(value, counter, kind)}
+          isDimmed={!isStepAllowed(value, counter, kind)}
           onPress={onStep && (() => onStep(kind))}
           style={layout[kind]}
         />

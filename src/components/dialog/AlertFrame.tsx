@@ -4,7 +4,7 @@ import { useTheme } from '../../theme/ThemeProvider';
 import { MAX_DIALOG_WIDTH, RADII, SPACING } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { FieldScrollView } from '../FieldScrollView';
-import { useBottomPadding } from '../Screen';
+import { useBottomPadding } from '../useSafeAreaPadding';
 import type { OpenDialog } from './dialogStore';
 
 interface Props {

@@ -40,12 +40,12 @@ export function DialogLayer({
   const [hasUnsavedInput, setHasUnsavedInput] = useState(false);
   const isAlert = dialog.presentation === 'alert';
 
-  async function dismissUnlessKept(): Promise<void> {
+  async function confirmAndDismiss(): Promise<void> {
     if (!hasUnsavedInput || (await confirmDiscard())) {
       dialog.dismiss();
     }
   }
-  const requestDismissal = (): void => void dismissUnlessKept();
+  const requestDismissal = (): void => void confirmAndDismiss();
   useImperativeHandle(ref, () => ({ requestDismissal }));
 
   return (

@@ -7,8 +7,8 @@ import { MAX_CONTENT_WIDTH, RADII, SPACING } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { FieldScrollView } from '../FieldScrollView';
 import { IconButton } from '../IconButton';
-import { useBottomPadding } from '../Screen';
 import { ScreenHeader } from '../ScreenHeader';
+import { useBottomPadding } from '../useSafeAreaPadding';
 import type { OpenDialog } from './dialogStore';
 
 interface Props {

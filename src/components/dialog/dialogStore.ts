@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { createStore, type StoreApi } from 'zustand';
 
-export interface DialogOptions<Result> {
+interface DialogOptions<Result> {
   /** A centred card, or by default a sheet at the bottom edge. */
   presentation?: 'alert' | 'sheet';
   title: string;

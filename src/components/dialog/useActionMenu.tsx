@@ -12,7 +12,7 @@ export interface MenuItem<Id> extends RowContentProps {
   hasProBadge?: boolean;
 }
 
-export interface MenuOptions<Id> {
+interface MenuOptions<Id> {
   title: string;
   message?: string;
   items: readonly MenuItem<Id>[];

@@ -4,7 +4,7 @@ import { Keyboard } from 'react-native';
 import { type DialogActionLabels, DialogActions } from './DialogActions';
 import { useDialog } from './useDialog';
 
-export interface ConfirmOptions extends DialogActionLabels {
+interface ConfirmOptions extends DialogActionLabels {
   title: string;
   message?: string;
 }

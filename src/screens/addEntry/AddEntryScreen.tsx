@@ -13,6 +13,7 @@ import {
   isFutureEntryTime,
 } from '../../domain/entryTime';
 import { useAmountForm } from '../../hooks/useAmountForm';
+import { useCloseWhenRemoved } from '../../hooks/useCloseWhenRemoved';
 import { useCounterSummary } from '../../hooks/useCounterSummary';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
@@ -41,11 +42,12 @@ export function AddEntryScreen({
     createEntryTime(day, getTimeContext(store)),
   );
   const [entryTime, setEntryTime] = useState(initialTime);
-  const closeAfterSave = useDiscardGuard(
+  const closeScreen = useDiscardGuard(
     form.isEdited ||
       entryTime.day !== initialTime.day ||
       entryTime.time !== initialTime.time,
   );
+  useCloseWhenRemoved(counterId);
 
   async function saveEntry(): Promise<void> {
     // The keyboard or an inline picker can hide the field that has an error.
@@ -60,7 +62,7 @@ export function AddEntryScreen({
       const timestamp = getEntryTimestamp(entryTime, context);
       await addEntry(store, counterId, { amount, timestamp });
       showToast({ kind: 'success', message: t('detail.addEntry.done') });
-      closeAfterSave();
+      closeScreen();
     });
   }
 

@@ -1,15 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { CounterPanel } from '../../components/CounterPanel';
 import { FittedNumber } from '../../components/FittedNumber';
-import { Panel } from '../../components/Panel';
 import type { Counter } from '../../domain/counter';
 import type { EntryTime } from '../../domain/entryTime';
+import { useDayText } from '../../hooks/useDayText';
 import { useFormatter } from '../../i18n/LocaleProvider';
 import { useCounterScheme } from '../../theme/ThemeProvider';
-import { RADII } from '../../theme/tokens';
-import { useDayText } from '../statistics/useDayText';
 
 interface Props {
   counter: Counter;
@@ -29,15 +27,7 @@ export function EntryPreview({
   const day = useDayText().describeDay(entryTime.day);
 
   return (
-    <Panel
-      style={[
-        styles.card,
-        {
-          backgroundColor: scheme.cardBackground,
-          borderColor: scheme.cardBorder,
-        },
-      ]}
-    >
+    <CounterPanel color={counter.color}>
       <AppText variant="bodyStrong" isCentered>
         {counter.name}
       </AppText>
@@ -56,10 +46,6 @@ export function EntryPreview({
               time: formatTime(entryTime.time),
             })}
       </AppText>
-    </Panel>
+    </CounterPanel>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { borderRadius: RADII.card, borderWidth: 1 },
-});

@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { DateTimeRow } from '../../components/DateTimeRow';
-import { FieldError } from '../../components/FieldError';
+import { FieldErrorText } from '../../components/FieldErrorText';
 import { RowGroup } from '../../components/RowGroup';
 import type { EntryTime } from '../../domain/entryTime';
 import { addDays, getDayStartTime } from '../../domain/localDay';
+import { useDayText } from '../../hooks/useDayText';
 import { useAppState, useServices } from '../../hooks/useStateStore';
 import { useFormatter } from '../../i18n/LocaleProvider';
 import { SPACING } from '../../theme/tokens';
-import { useDayText } from '../statistics/useDayText';
 
 interface Props {
   entryTime: EntryTime;
@@ -58,7 +58,9 @@ export function EntryTimeFields({
           onChange={time => onChange({ ...entryTime, time })}
         />
       </RowGroup>
-      {isFuture && <FieldError message={t('errors.rejection.futureEntry')} />}
+      {isFuture && (
+        <FieldErrorText message={t('errors.rejection.futureEntry')} />
+      )}
       {entryTime.time < dayStartTime && (
         <AppText variant="caption" color="textMuted" style={styles.note}>
           {t('detail.addEntry.afterMidnight', {

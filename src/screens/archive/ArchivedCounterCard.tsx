@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { AnimatedValue } from '../../components/AnimatedValue';
 import { AppText } from '../../components/AppText';
 import { Chip } from '../../components/Chip';
-import { Panel } from '../../components/Panel';
+import { CounterPanel } from '../../components/CounterPanel';
 import type { CounterSummary } from '../../domain/counterSummary';
 import { useDeleteCounter } from '../../hooks/useDeleteCounter';
 import { useRestoreCounter } from '../../hooks/useRestoreCounter';
@@ -27,15 +27,7 @@ export function ArchivedCounterCard({
   const { name } = counter;
 
   return (
-    <Panel
-      style={[
-        styles.card,
-        {
-          backgroundColor: scheme.cardBackground,
-          borderColor: scheme.cardBorder,
-        },
-      ]}
-    >
+    <CounterPanel color={counter.color}>
       <View style={styles.row}>
         <View style={[styles.swatch, { backgroundColor: scheme.fill }]} />
         <AppText variant="bodyStrong" style={styles.name}>
@@ -59,12 +51,11 @@ export function ArchivedCounterCard({
           style={styles.action}
         />
       </View>
-    </Panel>
+    </CounterPanel>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { borderRadius: RADII.card, borderWidth: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.small },
   swatch: { width: 12, height: 12, borderRadius: RADII.pill },
   name: { flexShrink: 1 },

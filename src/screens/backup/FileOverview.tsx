@@ -3,11 +3,8 @@ import { useTranslation } from 'react-i18next';
 import type { StagedImport } from '../../backup/stageFile';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
-import {
-  getLocalDay,
-  getLocalTime,
-  type DayRange,
-} from '../../domain/localDay';
+import { getLocalDay, getLocalTime } from '../../domain/localDay';
+import { useDayText } from '../../hooks/useDayText';
 import { useServices } from '../../hooks/useStateStore';
 import { useFormatter } from '../../i18n/LocaleProvider';
 import { CountGrid } from './CountGrid';
@@ -21,6 +18,7 @@ export function FileOverview({ staged }: Props): ReactElement {
   const { t } = useTranslation();
   const { clock } = useServices();
   const { formatDay, formatTime } = useFormatter();
+  const { describeRangeWithYear } = useDayText();
   const { exportTimestamp, fileName, days } = staged;
 
   function formatExportTime(timestamp: number): string {
@@ -29,14 +27,6 @@ export function FileOverview({ staged }: Props): ReactElement {
       day: formatDay(getLocalDay(timestamp, utcOffset), 'shortWithYear'),
       time: formatTime(getLocalTime(timestamp, utcOffset)),
     });
-  }
-
-  function formatDayRange(range: DayRange): string {
-    const firstDay = formatDay(range.firstDay, 'shortWithYear');
-    const lastDay = formatDay(range.lastDay, 'shortWithYear');
-    return firstDay === lastDay
-      ? firstDay
-      : t('common.dayRange', { firstDay, lastDay });
   }
 
   const subtitle =
@@ -55,7 +45,10 @@ export function FileOverview({ staged }: Props): ReactElement {
         }}
       />
       {days && (
-        <Row title={t('backup.summary.history')} value={formatDayRange(days)} />
+        <Row
+          title={t('backup.summary.history')}
+          value={describeRangeWithYear(days)}
+        />
       )}
     </RowGroup>
   );

@@ -3,7 +3,6 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
-import { IconTile } from '../../components/IconTile';
 import type { ImportProblem } from '../../hooks/useImport';
 
 type TitleKey = 'notRecognized' | 'newerVersion' | 'tooLarge' | 'readFailed';
@@ -32,14 +31,9 @@ export function ImportProblemView({ problem }: Props): ReactElement {
 
   return (
     <EmptyState
-      illustration={
-        <IconTile
-          icon={FileX}
-          size={80}
-          color="danger"
-          backgroundColor="dangerTint"
-        />
-      }
+      icon={FileX}
+      iconColor="danger"
+      iconBackgroundColor="dangerTint"
       title={title}
       message={t(`backup.problems.${problem.reason}`, { path, rowNumber })}
     />

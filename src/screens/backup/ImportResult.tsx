@@ -4,11 +4,10 @@ import { useTranslation } from 'react-i18next';
 import type { RecordCounts } from '../../backup/stageFile';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { IconTile } from '../../components/IconTile';
 import { Screen } from '../../components/Screen';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import type { ImportMode } from '../../state/importing';
-import { useFormatCounts } from './useFormatCounts';
+import { useCountsText } from './useCountsText';
 
 interface Props {
   mode: ImportMode;
@@ -24,9 +23,9 @@ export function ImportResult({
   onBack,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const formatCounts = useFormatCounts();
+  const describeCounts = useCountsText();
   const title = t(`backup.result.${mode}.title`);
-  const items = formatCounts(addedCounts);
+  const items = describeCounts(addedCounts);
 
   useAnnouncement(title);
 
@@ -39,14 +38,9 @@ export function ImportResult({
       }
     >
       <EmptyState
-        illustration={
-          <IconTile
-            icon={Check}
-            size={80}
-            color="success"
-            backgroundColor="successTint"
-          />
-        }
+        icon={Check}
+        iconColor="success"
+        iconBackgroundColor="successTint"
         title={title}
         message={
           items === null

@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next';
 import type { StagedImport } from '../../backup/stageFile';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { useConfirm } from '../../components/DialogProvider';
+import { useConfirm } from '../../components/dialog/useConfirm';
 import { Screen } from '../../components/Screen';
 import type { ImportMode } from '../../state/importing';
 import { FileOverview } from './FileOverview';
 import { ImportExplanation } from './ImportExplanation';
 import { StagedCounterList } from './StagedCounterList';
-import { useFormatCounts } from './useFormatCounts';
+import { useCountsText } from './useCountsText';
 
 interface Props {
   staged: StagedImport;
@@ -31,10 +31,10 @@ export function ImportSummary({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const confirm = useConfirm();
-  const formatCounts = useFormatCounts();
+  const describeCounts = useCountsText();
 
-  async function confirmReplace(): Promise<void> {
-    const lostItems = formatCounts(staged.localOnlyCounts);
+  async function confirmAndReplace(): Promise<void> {
+    const lostItems = describeCounts(staged.localOnlyCounts);
     const isConfirmed = await confirm({
       title: t('backup.confirm.title'),
       message:
@@ -59,7 +59,7 @@ export function ImportSummary({
         <Button
           variant="secondary"
           label={t('backup.summary.replace')}
-          onPress={() => void confirmReplace()}
+          onPress={() => void confirmAndReplace()}
         />
       )}
     </>

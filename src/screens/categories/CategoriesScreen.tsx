@@ -1,29 +1,25 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Tags from 'lucide-react-native/icons/tags';
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Gesture } from 'react-native-gesture-handler';
-import { LinearTransition } from 'react-native-reanimated';
 import ReorderableList from 'react-native-reorderable-list';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
+import { useReorderListProps } from '../../components/useReorderListProps';
 import type { Category } from '../../domain/category';
 import { useReorder } from '../../hooks/useReorder';
 import { useAppState } from '../../hooks/useStateStore';
 import type { ScreenProps } from '../../navigation/routes';
 import { reorderCategories } from '../../state/categories';
 import type { StateStore } from '../../state/StateStore';
-import { DURATIONS, SPACING } from '../../theme/tokens';
+import { SPACING } from '../../theme/tokens';
+import { useCategoryPrompts } from '../shared/useCategoryPrompts';
 import { CategoryListItem } from './CategoryListItem';
-import { useCategoryPrompts } from './useCategoryPrompts';
 
-const LAYOUT_ANIMATION = LinearTransition.duration(DURATIONS.dialog);
-
-/** The library's default makes the dragged row translucent. */
-const CELL_ANIMATIONS = { opacity: 1 };
+const DRAG_ACTIVATION_OFFSET = 5;
 
 function saveOrder(store: StateStore, categories: Category[]): Promise<void> {
   const orderedIds = categories.map(({ id }) => id);
@@ -37,8 +33,7 @@ export function CategoriesScreen({
   const storedCategories = useAppState(state => state.categories);
   const { orderedItems, moveItem } = useReorder(storedCategories, saveOrder);
   const { promptCreate, promptRename, promptDelete } = useCategoryPrompts();
-  // A vertical pan leaves horizontal swipes to the back gesture.
-  const panGesture = useMemo(() => Gesture.Pan().activeOffsetY([-5, 5]), []);
+  const reorderListProps = useReorderListProps(DRAG_ACTIVATION_OFFSET);
   const isEmpty = orderedItems.length === 0;
 
   return (
@@ -62,11 +57,9 @@ export function CategoriesScreen({
         />
       ) : (
         <ReorderableList
+          {...reorderListProps}
           data={orderedItems}
           keyExtractor={({ id }) => id}
-          panGesture={panGesture}
-          cellAnimations={CELL_ANIMATIONS}
-          itemLayoutAnimation={LAYOUT_ANIMATION}
           onReorder={({ from, to }) => moveItem(from, to)}
           contentContainerStyle={styles.list}
           renderItem={({ item, index }) => (

@@ -10,6 +10,7 @@ import { Panel } from '../../components/Panel';
 import { Row } from '../../components/Row';
 import type { Category } from '../../domain/category';
 import { useHaptics } from '../../hooks/useHaptics';
+import { useMoveActions } from '../../hooks/useMoveActions';
 import { useAppState } from '../../hooks/useStateStore';
 import { selectActiveSummaries } from '../../state/selectors';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
@@ -41,10 +42,7 @@ export function CategoryListItem({
         ({ counter }) => counter.categoryId === id,
       ).length,
   );
-  const moveActions = [
-    ...(isFirst ? [] : [{ name: 'moveUp', label: t('common.moveUp') }]),
-    ...(isLast ? [] : [{ name: 'moveDown', label: t('common.moveDown') }]),
-  ];
+  const moveActions = useMoveActions(isFirst, isLast);
 
   return (
     <Panel style={styles.panel}>

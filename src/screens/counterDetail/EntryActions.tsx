@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Chip } from '../../components/Chip';
-import { useDialog } from '../../components/DialogProvider';
+import { useDialog } from '../../components/dialog/useDialog';
 import { UndoIcon } from '../../components/directionalIcons';
 import type { CounterSummary } from '../../domain/counterSummary';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';

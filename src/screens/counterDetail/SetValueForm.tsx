@@ -2,10 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AmountField } from '../../components/AmountField';
 import { Button } from '../../components/Button';
-import {
-  useDialogAutoFocus,
-  useDialogDiscardGuard,
-} from '../../components/DialogProvider';
+import { useDialogAutoFocus } from '../../components/dialog/useDialogAutoFocus';
+import { useDialogDiscardGuard } from '../../components/dialog/useDialogDiscardGuard';
 import { showToast } from '../../components/Toast';
 import type { CounterSummary } from '../../domain/counterSummary';
 import { useAmountForm } from '../../hooks/useAmountForm';

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { GoalBadge } from '../../components/GoalBadge';
+import { GoalPulse } from '../../components/GoalPulse';
+import { StackedValue } from '../../components/StackedValue';
 import type { CounterSummary } from '../../domain/counterSummary';
 import { useCounterText } from '../../hooks/useCounterText';
 import { useCounterScheme } from '../../theme/ThemeProvider';
-import { SPACING } from '../../theme/tokens';
-import { GoalBadge } from './GoalBadge';
-import { GoalPulse } from './GoalPulse';
+import { MAX_NUMBER_FONT_SCALE, SPACING } from '../../theme/tokens';
 import { ProgressRing } from './ProgressRing';
-import { MAX_VALUE_FONT_SCALE, StackedValue } from './StackedValue';
 
 const RING_SIZE = 208;
 const RING_STROKE_WIDTH = 14;
@@ -26,7 +26,10 @@ export function ValueDisplay({ summary }: Props): ReactElement {
   const { counter, goalProgress } = summary;
   const { describeActivity, describeGoalProgress } = useCounterText();
   const scheme = useCounterScheme(counter.color);
-  const scale = Math.min(useWindowDimensions().fontScale, MAX_VALUE_FONT_SCALE);
+  const scale = Math.min(
+    useWindowDimensions().fontScale,
+    MAX_NUMBER_FONT_SCALE,
+  );
   const value = (
     <StackedValue
       summary={summary}

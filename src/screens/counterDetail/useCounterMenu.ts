@@ -7,8 +7,8 @@ import { useTranslation } from 'react-i18next';
 import {
   type MenuItem,
   useActionMenu,
-  useConfirm,
-} from '../../components/DialogProvider';
+} from '../../components/dialog/useActionMenu';
+import { useConfirm } from '../../components/dialog/useConfirm';
 import { showToast } from '../../components/Toast';
 import type { Counter } from '../../domain/counter';
 import { useDeleteCounter } from '../../hooks/useDeleteCounter';

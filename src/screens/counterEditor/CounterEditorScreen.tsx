@@ -6,15 +6,16 @@ import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { TextField } from '../../components/TextField';
 import type { CounterFields } from '../../domain/counter';
+import { createDefaultFields } from '../../domain/defaultCounterFields';
+import { useCloseWhenRemoved } from '../../hooks/useCloseWhenRemoved';
 import { useAppState, useStateStore } from '../../hooks/useStateStore';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectActiveSummaries } from '../../state/selectors';
 import { SPACING } from '../../theme/tokens';
-import { CategoryPicker } from '../categories/CategoryPicker';
 import { BoundsSection } from './BoundsSection';
+import { CategoryPicker } from './CategoryPicker';
 import { ColorPicker } from './ColorPicker';
 import { CounterPreview } from './CounterPreview';
-import { createDefaultFields } from './defaultFields';
 import { GoalSection } from './GoalSection';
 import { useCounterForm } from './useCounterForm';
 import { useFormLayout } from './useFormLayout';
@@ -45,6 +46,7 @@ export function CounterEditorScreen({
   const contentRef = useRef<View>(null);
   const layout = useFormLayout(scrollRef, contentRef);
   const saveCounter = useSaveCounter(form, counterId);
+  useCloseWhenRemoved(counterId);
 
   function submitForm(): void {
     if (Object.keys(form.errors).length === 0) {

@@ -2,17 +2,16 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallow } from 'zustand/vanilla/shallow';
 import type { Counter, CounterFields } from '../../domain/counter';
-import type { FieldError } from '../../domain/fieldError';
-import { useAppState } from '../../hooks/useStateStore';
-import { useFormatter, useLocale } from '../../i18n/LocaleProvider';
 import {
   type CounterFormValues,
   createFormValues,
-  getChangedFields,
   parseCounterForm,
   type ParsedCounterForm,
   type TextFieldName,
-} from './counterForm';
+} from '../../domain/counterForm';
+import type { FieldError } from '../../domain/fieldError';
+import { useAppState } from '../../hooks/useStateStore';
+import { useFormatter, useLocale } from '../../i18n/LocaleProvider';
 
 /** More typing cannot fix these, so they show at once. The others wait for Save. */
 const IMMEDIATE_ERRORS: FieldError[] = [
@@ -37,6 +36,18 @@ export interface CounterForm extends ParsedCounterForm {
   /** The props that connect a `TextField` or `AmountField` to the form. */
   bindText: (fieldName: TextFieldName) => TextBinding;
   showAllErrors: () => void;
+}
+
+function getChangedFields(
+  initialFields: CounterFields,
+  fields: CounterFields,
+): Partial<CounterFields> {
+  return Object.fromEntries(
+    Object.entries(fields).filter(
+      ([fieldName, value]) =>
+        !shallow(value, initialFields[fieldName as keyof CounterFields]),
+    ),
+  );
 }
 
 /** `counter` is undefined for a new counter. */

@@ -6,8 +6,8 @@ import {
   type View,
 } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import type { TextFieldName } from '../../domain/counterForm';
 import type { CounterFieldErrors } from '../../domain/counterSchema';
-import type { TextFieldName } from './counterForm';
 
 export type SectionName = 'goalSection' | 'boundsSection';
 

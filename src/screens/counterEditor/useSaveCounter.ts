@@ -13,7 +13,7 @@ export function useSaveCounter(
   form: CounterForm,
   counterId: string | undefined,
 ): () => Promise<void> {
-  const closeEditor = useDiscardGuard(form.isEdited);
+  const closeScreen = useDiscardGuard(form.isEdited);
   const { runAction } = useExclusiveAction();
   // Save can be pressed again between the commit and the screen's removal.
   const isSavedRef = useRef(false);
@@ -29,7 +29,7 @@ export function useSaveCounter(
   return async () => {
     if (!isSavedRef.current && (await runAction(writeFields))) {
       isSavedRef.current = true;
-      closeEditor();
+      closeScreen();
     }
   };
 }

@@ -9,7 +9,12 @@ import { StepButton } from '../../components/StepButton';
 import type { CounterSummary } from '../../domain/counterSummary';
 import { useUndoEntry } from '../../hooks/useUndoEntry';
 import { useCounterScheme } from '../../theme/ThemeProvider';
-import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../theme/tokens';
+import {
+  MAX_NUMBER_FONT_SCALE,
+  MIN_TOUCH_SIZE,
+  RADII,
+  SPACING,
+} from '../../theme/tokens';
 
 interface Props {
   summary: CounterSummary;
@@ -46,7 +51,7 @@ export function CorrectionButtons({
           variant="bodyStrong"
           color={scheme.onTint}
           isCentered
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={MAX_NUMBER_FONT_SCALE}
         >
           {t('common.undo')}
         </AppText>

@@ -1,9 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useBottomPadding } from '../../components/Screen';
 import { Shake } from '../../components/Shake';
+import {
+  useBottomPadding,
+  useTopAndSidePadding,
+} from '../../components/useSafeAreaPadding';
 import { useCloseWhenRemoved } from '../../hooks/useCloseWhenRemoved';
 import { useCounterSummary } from '../../hooks/useCounterSummary';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
@@ -11,7 +13,7 @@ import { useStepCounter } from '../../hooks/useStepCounter';
 import type { ScreenProps } from '../../navigation/routes';
 import { useCounterScheme } from '../../theme/ThemeProvider';
 import { MAX_CONTENT_WIDTH, SPACING } from '../../theme/tokens';
-import { LockedNotice } from '../counterDetail/LockedNotice';
+import { LockedNotice } from '../shared/LockedNotice';
 import { CorrectionButtons } from './CorrectionButtons';
 import { FullScreenHeader } from './FullScreenHeader';
 import { FullScreenValue } from './FullScreenValue';
@@ -28,16 +30,12 @@ export function FullScreenCounterScreen({
   const { name, color, locked } = summary.counter;
   const scheme = useCounterScheme(color);
   const { applyStep, rejectionCount } = useStepCounter(counterId);
-  const insets = useSafeAreaInsets();
+  const insetStyle = useTopAndSidePadding();
   const paddingBottom = useBottomPadding();
   const [footerTop, setFooterTop] = useState(Infinity);
   useKeepAwake();
   useCloseWhenRemoved(counterId);
 
-  const insetStyle = {
-    paddingTop: insets.top,
-    paddingHorizontal: Math.max(insets.left, insets.right),
-  };
   return (
     <View style={[styles.screen, { backgroundColor: scheme.screenBackground }]}>
       <TapSurface

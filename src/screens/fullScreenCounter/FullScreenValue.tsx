@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { GoalBadge } from '../../components/GoalBadge';
+import { GoalPulse } from '../../components/GoalPulse';
 import { ProgressBar } from '../../components/ProgressBar';
+import { StackedValue } from '../../components/StackedValue';
 import type { CounterSummary } from '../../domain/counterSummary';
 import { useCounterText } from '../../hooks/useCounterText';
 import { useCounterScheme } from '../../theme/ThemeProvider';
 import { SPACING } from '../../theme/tokens';
-import { GoalBadge } from '../counterDetail/GoalBadge';
-import { GoalPulse } from '../counterDetail/GoalPulse';
-import { StackedValue } from '../counterDetail/StackedValue';
 
 /** The value's largest font size, as a fraction of the window's height. */
 const VALUE_HEIGHT_FRACTION = 0.2;

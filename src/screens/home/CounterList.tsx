@@ -1,23 +1,17 @@
-import { type ReactElement, useCallback, useMemo, useRef } from 'react';
+import { type ReactElement, useCallback, useRef } from 'react';
 import type { FlatList } from 'react-native';
-import { Gesture } from 'react-native-gesture-handler';
-import { LinearTransition } from 'react-native-reanimated';
 import ReorderableList, {
   type ReorderableListDragEndEvent,
 } from 'react-native-reorderable-list';
 import { scheduleOnRN } from 'react-native-worklets';
+import { useReorderListProps } from '../../components/useReorderListProps';
 import { useReorder } from '../../hooks/useReorder';
 import { reorderCounters } from '../../state/counters';
-import { DURATIONS, SPACING } from '../../theme/tokens';
+import { SPACING } from '../../theme/tokens';
 import { CounterListItem } from './CounterListItem';
 
 /** The list's pan cancels a press once it activates, so it waits for this many points. */
 const DRAG_ACTIVATION_OFFSET = 16;
-
-const LAYOUT_ANIMATION = LinearTransition.duration(DURATIONS.dialog);
-
-/** The library's default makes the dragged card translucent. */
-const CELL_ANIMATIONS = { opacity: 1 };
 
 /** In screen heights. */
 const RENDER_WINDOW_SIZE = 7;
@@ -43,14 +37,7 @@ export function CounterList({
 }: Props): ReactElement {
   const listRef = useRef<FlatList<string>>(null);
   const { orderedItems, moveItem } = useReorder(counterIds, reorderCounters);
-  const panGesture = useMemo(
-    () =>
-      Gesture.Pan().activeOffsetY([
-        -DRAG_ACTIVATION_OFFSET,
-        DRAG_ACTIVATION_OFFSET,
-      ]),
-    [],
-  );
+  const reorderListProps = useReorderListProps(DRAG_ACTIVATION_OFFSET);
 
   const handleDragEnd = useCallback(
     ({ from, to }: ReorderableListDragEndEvent) => {
@@ -74,6 +61,7 @@ export function CounterList({
 
   return (
     <ReorderableList
+      {...reorderListProps}
       ref={listRef}
       data={orderedItems}
       keyExtractor={counterId => counterId}
@@ -87,10 +75,7 @@ export function CounterList({
           onMove={moveItem}
         />
       )}
-      panGesture={panGesture}
       shouldUpdateActiveItem
-      cellAnimations={CELL_ANIMATIONS}
-      itemLayoutAnimation={LAYOUT_ANIMATION}
       onDragEnd={handleDragEnd}
       onReorder={({ from, to }) => moveItem(from, to)}
       onContentSizeChange={scrollToAdded}

@@ -9,6 +9,7 @@ import { Shake } from '../../components/Shake';
 import { useCounterSummary } from '../../hooks/useCounterSummary';
 import { useDeleteCounter } from '../../hooks/useDeleteCounter';
 import { useHaptics } from '../../hooks/useHaptics';
+import { useMoveActions } from '../../hooks/useMoveActions';
 import { useStepCounter } from '../../hooks/useStepCounter';
 import { useFormatter } from '../../i18n/LocaleProvider';
 import { DURATIONS, SPACING } from '../../theme/tokens';
@@ -47,11 +48,12 @@ export const CounterListItem = memo(function CounterListItem({
   const playHaptic = useHaptics();
   const dragItem = useReorderableDrag();
   const isDragged = useIsActive();
+  const moveActions = useMoveActions(index === 0, isLast);
   const [isDeleting, setIsDeleting] = useState(false);
   const { counter, value } = summary;
   const hasHandle = isReordering || isDragged;
 
-  async function confirmDelete(): Promise<boolean> {
+  async function confirmAndDelete(): Promise<boolean> {
     setIsDeleting(true);
     const isDeleted = await deleteCounter(counter);
     setIsDeleting(isDeleted);
@@ -72,7 +74,7 @@ export const CounterListItem = memo(function CounterListItem({
 
   function runAccessibilityAction(actionName: string): void {
     if (actionName === 'delete') {
-      void confirmDelete();
+      void confirmAndDelete();
     } else {
       moveToIndex(actionName === 'moveUp' ? index - 1 : index + 1);
     }
@@ -92,7 +94,7 @@ export const CounterListItem = memo(function CounterListItem({
       exiting={isDeleting ? EXIT_ANIMATION : undefined}
       style={styles.item}
     >
-      <SwipeToDelete isEnabled={!hasHandle} onDelete={confirmDelete}>
+      <SwipeToDelete isEnabled={!hasHandle} onDelete={confirmAndDelete}>
         <Shake rejectionCount={rejectionCount}>
           <CounterCard
             summary={summary}
@@ -101,12 +103,7 @@ export const CounterListItem = memo(function CounterListItem({
             onPress={() => navigation.navigate('CounterDetail', { counterId })}
             onLongPress={startDrag}
             accessibilityActions={[
-              ...(index === 0
-                ? []
-                : [{ name: 'moveUp', label: t('common.moveUp') }]),
-              ...(isLast
-                ? []
-                : [{ name: 'moveDown', label: t('common.moveDown') }]),
+              ...moveActions,
               { name: 'delete', label: t('common.delete') },
             ]}
             onAccessibilityAction={({ nativeEvent }) =>

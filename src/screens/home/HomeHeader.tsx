@@ -7,10 +7,7 @@ import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import { useAppState } from '../../hooks/useStateStore';
 import { useFormatter } from '../../i18n/LocaleProvider';
-import { SPACING } from '../../theme/tokens';
-
-/** The header does not scroll, so it must leave room for the cards. */
-const MAX_FONT_SCALE = 1.4;
+import { MAX_HEADER_FONT_SCALE, SPACING } from '../../theme/tokens';
 
 interface Props {
   isReordering: boolean;
@@ -28,14 +25,14 @@ export function HomeHeader({ isReordering }: Props): ReactElement {
         <AppText
           variant="caption"
           color={isReordering ? 'link' : 'textMuted'}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
         >
           {isReordering ? t('home.reorderHint') : formatDay(today, 'long')}
         </AppText>
         <AppText
           role="heading"
           variant="title"
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
         >
           {t('home.title')}
         </AppText>

@@ -1,7 +1,7 @@
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useActionMenu } from '../../components/DialogProvider';
+import { useActionMenu } from '../../components/dialog/useActionMenu';
 import { Row } from '../../components/Row';
 import { getDayStartTime } from '../../domain/localDay';
 import { MAX_DAY_START_HOUR } from '../../domain/settings';

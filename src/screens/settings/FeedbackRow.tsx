@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { useDialog } from '../../components/DialogProvider';
+import { useDialog } from '../../components/dialog/useDialog';
 import { Row } from '../../components/Row';
 import { createFeedbackUrl, FEEDBACK_ADDRESS } from '../../domain/feedback';
 import { useServices } from '../../hooks/useStateStore';

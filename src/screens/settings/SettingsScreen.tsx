@@ -5,13 +5,13 @@ import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import type { ScreenProps } from '../../navigation/routes';
-import { ProStatusCard } from '../pro/ProStatusCard';
-import { RestorePurchaseRow } from '../pro/RestorePurchaseRow';
 import { AppearanceSection } from './AppearanceSection';
 import { CountingSection } from './CountingSection';
 import { DataSection } from './DataSection';
 import { FeedbackRow } from './FeedbackRow';
+import { ProStatusCard } from './ProStatusCard';
 import { RestartBanner } from './RestartBanner';
+import { RestorePurchaseRow } from './RestorePurchaseRow';
 
 export function SettingsScreen({
   navigation,

@@ -7,11 +7,11 @@ import { Heatmap } from '../../components/charts/Heatmap';
 import { HeatmapLegend } from '../../components/charts/HeatmapLegend';
 import { addDays } from '../../domain/localDay';
 import type { CalendarGrid } from '../../domain/statistics/calendarGrid';
+import { useDayText } from '../../hooks/useDayText';
 import { useOrderedWeekdays } from '../../hooks/useOrderedWeekdays';
 import { useFormatter } from '../../i18n/LocaleProvider';
 import { useCounterScheme } from '../../theme/ThemeProvider';
 import type { StatisticsProps } from './StatisticsProps';
-import { useDayText } from './useDayText';
 import { useNetText } from './useNetText';
 
 const ROW_HEIGHTS = { week: 42, month: 18 };

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { countDaysBetween, type LocalDay } from '../../domain/localDay';
+import { useDayText } from '../../hooks/useDayText';
 import { SPACING } from '../../theme/tokens';
 import type { StatisticsProps } from './StatisticsProps';
-import { useDayText } from './useDayText';
 import { useNetText } from './useNetText';
 
 interface Props extends StatisticsProps {

@@ -4,7 +4,7 @@ import { FlatList, StyleSheet, type ListRenderItemInfo } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { ErrorView } from '../../components/ErrorView';
 import { LoadingView } from '../../components/LoadingView';
-import { useBottomPadding } from '../../components/Screen';
+import { useBottomPadding } from '../../components/useSafeAreaPadding';
 import type { CounterSummary } from '../../domain/counterSummary';
 import type { CountEvent } from '../../domain/countEvent';
 import type { Statistics } from '../../domain/statistics/statistics';

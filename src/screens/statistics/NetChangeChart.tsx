@@ -6,11 +6,11 @@ import { getExtent } from '../../components/charts/valueScale';
 import type { Period } from '../../domain/period';
 import { sumByBucket } from '../../domain/statistics/buckets';
 import { useCounterText } from '../../hooks/useCounterText';
+import { useDayText } from '../../hooks/useDayText';
 import { useLocale } from '../../i18n/LocaleProvider';
 import { useCounterScheme } from '../../theme/ThemeProvider';
 import type { StatisticsProps } from './StatisticsProps';
 import { useBucketText } from './useBucketText';
-import { useDayText } from './useDayText';
 import { useNetText } from './useNetText';
 
 interface Props extends StatisticsProps {

@@ -9,13 +9,13 @@ import {
   countDays,
   type StatisticsRange,
 } from '../../domain/statistics/statisticsPeriod';
+import { useDayText } from '../../hooks/useDayText';
 import { useFormatter } from '../../i18n/LocaleProvider';
 import { SPACING } from '../../theme/tokens';
 import { ChartPanel } from './ChartPanel';
 import { NetChangeChart } from './NetChangeChart';
 import type { StatisticsProps } from './StatisticsProps';
 import { TrendIndicator } from './TrendIndicator';
-import { useDayText } from './useDayText';
 
 const NET_FONT_SIZE = 36;
 

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChartCaption } from '../../components/charts/ChartCaption';
 import { LineChart } from '../../components/charts/LineChart';
+import { useDayText } from '../../hooks/useDayText';
 import { useFormatter, useLocale } from '../../i18n/LocaleProvider';
 import { useCounterScheme } from '../../theme/ThemeProvider';
 import { ChartPanel } from './ChartPanel';
 import type { StatisticsProps } from './StatisticsProps';
 import { useBucketText } from './useBucketText';
-import { useDayText } from './useDayText';
 
 export function RunningValuePanel({
   counter,

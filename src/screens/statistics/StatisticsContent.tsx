@@ -5,7 +5,6 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorView } from '../../components/ErrorView';
-import { IconTile } from '../../components/IconTile';
 import { LoadingView } from '../../components/LoadingView';
 import type { CounterSummary } from '../../domain/counterSummary';
 import type { StatisticsRange } from '../../domain/statistics/statisticsPeriod';
@@ -49,14 +48,9 @@ export function StatisticsContent({
     <StatisticsPanels counter={counter} statistics={statistics} range={range} />
   ) : (
     <EmptyState
-      illustration={
-        <IconTile
-          icon={ChartColumn}
-          size={80}
-          color={scheme.onTint}
-          backgroundColor={scheme.tint}
-        />
-      }
+      icon={ChartColumn}
+      iconColor={scheme.onTint}
+      iconBackgroundColor={scheme.tint}
       title={t('statistics.empty.title')}
       message={t('statistics.empty.message')}
     >

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
+import { LockedChart } from '../../components/charts/LockedChart';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
@@ -9,27 +10,29 @@ import {
   STATISTICS_RANGES,
   type StatisticsRange,
 } from '../../domain/statistics/statisticsPeriod';
+import { useCloseWhenRemoved } from '../../hooks/useCloseWhenRemoved';
 import { useCounterSummary } from '../../hooks/useCounterSummary';
 import { useAppState } from '../../hooks/useStateStore';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectIsPro } from '../../state/selectors';
 import { SPACING } from '../../theme/tokens';
-import { LockedChart } from './LockedChart';
 import { StatisticsContent } from './StatisticsContent';
 
 export function StatisticsScreen({
   navigation,
   route,
 }: ScreenProps<'Statistics'>): ReactElement {
+  const { counterId } = route.params;
   const { t } = useTranslation();
   const isPro = useAppState(selectIsPro);
-  const summary = useCounterSummary(route.params.counterId);
+  const summary = useCounterSummary(counterId);
   const [range, setRange] = useState<StatisticsRange>('last30Days');
   const { name, color } = summary.counter;
+  useCloseWhenRemoved(counterId);
 
   if (!isPro) {
     return (
-      <Screen title={name} onBack={navigation.goBack}>
+      <Screen title={name} onBack={() => navigation.goBack()}>
         <EmptyState
           illustration={<LockedChart color={color} height={112} />}
           title={t('statistics.locked.title')}
@@ -44,7 +47,11 @@ export function StatisticsScreen({
     );
   }
   return (
-    <Screen title={name} onBack={navigation.goBack} isScrollable={false}>
+    <Screen
+      title={name}
+      onBack={() => navigation.goBack()}
+      isScrollable={false}
+    >
       <SegmentedControl
         label={t('statistics.range.label')}
         optionRole="tab"

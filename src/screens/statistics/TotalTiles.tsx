@@ -4,10 +4,10 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { FittedNumber } from '../../components/FittedNumber';
 import { Panel } from '../../components/Panel';
+import { useDayText } from '../../hooks/useDayText';
 import { useFormatter } from '../../i18n/LocaleProvider';
 import { SPACING } from '../../theme/tokens';
 import type { StatisticsProps } from './StatisticsProps';
-import { useDayText } from './useDayText';
 
 /** Above this font scale, half the screen is too narrow for a label's words. */
 const MAX_TWO_COLUMN_FONT_SCALE = 1.4;

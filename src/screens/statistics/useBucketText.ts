@@ -5,9 +5,9 @@ import {
   getBucketRange,
   type Bucketing,
 } from '../../domain/statistics/buckets';
+import { useDayText } from '../../hooks/useDayText';
 import type { MonthFormat } from '../../i18n/formatter';
 import { useFormatter } from '../../i18n/LocaleProvider';
-import { useDayText } from './useDayText';
 
 interface BucketText {
   /** As short as the number of buckets requires: `Fri`, `8 Jan`, `J` or `Jan 2027`. */

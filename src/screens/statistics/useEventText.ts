@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import type { CountEvent } from '../../domain/countEvent';
 import { getLocalTime } from '../../domain/localDay';
+import { useDayText } from '../../hooks/useDayText';
 import { useFormatter } from '../../i18n/LocaleProvider';
-import { useDayText } from './useDayText';
 
 interface EventText {
   /** The time where the event was recorded, or what an automatic event did. */

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { countDaysBetween } from '../../domain/localDay';
-import type { ReminderSchedule } from '../../domain/reminder';
+import { countDaysBetween } from '../domain/localDay';
+import type { ReminderSchedule } from '../domain/reminder';
 import {
   getCalendarDay,
   getNextOccurrence,
   type ZonedInstant,
-} from '../../domain/reminderOccurrences';
+} from '../domain/reminderOccurrences';
 import { useDayText } from './useDayText';
 
 /** Such as "Next: tomorrow". Null if `schedule` has no occurrence after `now`. */
@@ -15,7 +15,7 @@ export function useNextOccurrenceText(
   dayFormat: 'medium' | 'long',
 ): string | null {
   const { t } = useTranslation();
-  const formatDay = useDayText(dayFormat);
+  const { describeScheduledDay } = useDayText();
   const occurrence = getNextOccurrence(schedule, now);
   if (occurrence === null) {
     return null;
@@ -26,6 +26,8 @@ export function useNextOccurrenceText(
     case 1:
       return t('reminders.next.tomorrow');
     default:
-      return t('reminders.next.onDay', { day: formatDay(occurrence.day) });
+      return t('reminders.next.onDay', {
+        day: describeScheduledDay(occurrence.day, dayFormat),
+      });
   }
 }

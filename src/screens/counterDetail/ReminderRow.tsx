@@ -13,14 +13,14 @@ import {
   hasReminderPassed,
   type ZonedInstant,
 } from '../../domain/reminderOccurrences';
+import { useDayText } from '../../hooks/useDayText';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
-import { useAppState } from '../../hooks/useStateStore';
+import { useNextOccurrenceText } from '../../hooks/useNextOccurrenceText';
 import { useOrderedWeekdays } from '../../hooks/useOrderedWeekdays';
+import { useReminderOutcomeToast } from '../../hooks/useReminderOutcomeToast';
+import { useAppState } from '../../hooks/useStateStore';
 import { useFormatter } from '../../i18n/LocaleProvider';
 import { disableReminder, enableReminder } from '../../state/reminders';
-import { useDayText } from './useDayText';
-import { useNextOccurrenceText } from './useNextOccurrenceText';
-import { useOutcomeToast } from './useOutcomeToast';
 
 const STATUS_ICONS = {
   scheduled: { icon: Bell, color: 'textMuted' },
@@ -57,11 +57,11 @@ function useScheduleText({
 }: Reminder): string {
   const { t } = useTranslation();
   const { formatList, formatWeekday } = useFormatter();
-  const formatDay = useDayText('medium');
+  const { describeScheduledDay } = useDayText();
   const orderedWeekdays = useOrderedWeekdays();
 
   if (kind === 'once' && date !== null) {
-    return formatDay(date);
+    return describeScheduledDay(date, 'medium');
   }
   if (kind === 'custom' && intervalDays !== null) {
     return t('reminders.interval', { count: intervalDays });
@@ -79,7 +79,7 @@ function useScheduleText({
 export function ReminderRow({ reminder, now, onPress }: Props): ReactElement {
   const { t } = useTranslation();
   const { runAction } = useExclusiveAction();
-  const showOutcome = useOutcomeToast();
+  const showOutcome = useReminderOutcomeToast();
   const time = useFormatter().formatTime(reminder.time);
   const schedule = useScheduleText(reminder);
   const next = useNextOccurrenceText(reminder, now, 'medium');

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { showToast } from '../../components/Toast';
-import type { ReminderOutcome } from '../../state/reminders';
+import { showToast } from '../components/Toast';
+import type { ReminderOutcome } from '../state/reminders';
 
 /** Returns a function that tells the user why a reminder was stored disabled. */
-export function useOutcomeToast(): (outcome: ReminderOutcome) => void {
+export function useReminderOutcomeToast(): (outcome: ReminderOutcome) => void {
   const { t } = useTranslation();
   return outcome => {
     if (outcome !== 'enabled') {

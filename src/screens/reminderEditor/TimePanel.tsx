@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { FieldError } from '../../components/FieldError';
+import { FieldErrorText } from '../../components/FieldErrorText';
 import { FittedNumber } from '../../components/FittedNumber';
 import { Icon } from '../../components/Icon';
 import { Panel } from '../../components/Panel';
@@ -64,7 +64,7 @@ export function TimePanel({
             {caption}
           </AppText>
         ) : (
-          <FieldError message={error} />
+          <FieldErrorText message={error} />
         )}
       </View>
       {isPickerOpen && (

@@ -9,7 +9,7 @@ interface Props {
 }
 
 /** A validation message, announced when it appears or changes. */
-export function FieldError({ message }: Props): ReactElement {
+export function FieldErrorText({ message }: Props): ReactElement {
   useAnnouncement(message);
 
   return (

@@ -9,7 +9,7 @@ import { useAppState } from '../../hooks/useStateStore';
 import { useWeekNet } from '../../hooks/useStatistics';
 import { useFormatter } from '../../i18n/LocaleProvider';
 import { selectIsPro } from '../../state/selectors';
-import { LockedPreview } from './LockedPreview';
+import { StatisticsPreview } from './StatisticsPreview';
 
 interface Props {
   counterId: string;
@@ -45,7 +45,7 @@ export function StatisticsLink({ counterId }: Props): ReactElement {
   return isPro ? (
     <StatisticsRow counterId={counterId} />
   ) : (
-    <LockedPreview
+    <StatisticsPreview
       color={counter.color}
       onPress={() => navigation.navigate('Paywall')}
     />

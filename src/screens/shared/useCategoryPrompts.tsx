@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useConfirm, useDialog } from '../../components/DialogProvider';
+import { useConfirm } from '../../components/dialog/useConfirm';
+import { useDialog } from '../../components/dialog/useDialog';
 import type { Category } from '../../domain/category';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import {

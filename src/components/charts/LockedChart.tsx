@@ -1,8 +1,8 @@
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { IconTile } from '../../components/IconTile';
 import { useCounterScheme } from '../../theme/ThemeProvider';
+import { IconTile } from '../IconTile';
 
 /** A decorative pattern. It has no axes or labels, so it cannot be read as data. */
 const BAR_FRACTIONS = [

@@ -3,19 +3,13 @@ import { Platform, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useStore } from 'zustand';
-import { useTheme } from '../theme/ThemeProvider';
-import { DURATIONS, SCRIM_OPACITY } from '../theme/tokens';
-import { DialogLayer, type DialogLayerHandle } from './dialog/DialogLayer';
-import { createDialogStore } from './dialog/dialogStore';
-import { DialogContext } from './dialog/useDialog';
-import { DialogShownContext } from './dialog/useDialogAutoFocus';
-import { ToastHost } from './Toast';
-
-export { type MenuItem, useActionMenu } from './dialog/useActionMenu';
-export { useConfirm, useConfirmDiscard } from './dialog/useConfirm';
-export { useDialog } from './dialog/useDialog';
-export { useDialogAutoFocus } from './dialog/useDialogAutoFocus';
-export { useDialogDiscardGuard } from './dialog/useDialogDiscardGuard';
+import { useTheme } from '../../theme/ThemeProvider';
+import { DURATIONS, SCRIM_OPACITY } from '../../theme/tokens';
+import { ToastHost } from '../Toast';
+import { DialogLayer, type DialogLayerHandle } from './DialogLayer';
+import { createDialogStore } from './dialogStore';
+import { DialogContext } from './useDialog';
+import { DialogShownContext } from './useDialogAutoFocus';
 
 interface Props {
   children: ReactNode;

@@ -1,14 +1,13 @@
-import { shallow } from 'zustand/vanilla/shallow';
-import { getDisplayedValue } from '../../domain/autoReset';
-import { clampToBounds } from '../../domain/bounds';
-import type { Counter, CounterFields } from '../../domain/counter';
+import { getDisplayedValue } from './autoReset';
+import { clampToBounds } from './bounds';
+import type { Counter, CounterFields } from './counter';
 import {
   type CounterFieldErrors,
   validateCounterFields,
-} from '../../domain/counterSchema';
-import type { Goal } from '../../domain/goal';
-import { parseAmount } from '../../domain/parseAmount';
-import type { Calendar, Period } from '../../domain/period';
+} from './counterSchema';
+import type { Goal } from './goal';
+import { parseAmount } from './parseAmount';
+import type { Calendar, Period } from './period';
 
 type AmountFieldName = 'startValue' | 'step' | 'goal' | 'min' | 'max';
 
@@ -23,14 +22,14 @@ export interface CounterFormValues
   goalPeriod: Period;
 }
 
-export interface FormContext extends Calendar {
+interface FormContext extends Calendar {
   localeTag: string;
   /** Undefined for a new counter. */
   counter: Counter | undefined;
 }
 
 export interface ParsedCounterForm {
-  /** An amount that does not parse has a neutral stand-in here, and an error. */
+  /** An amount that does not parse has a default value here, and an error. */
   fields: CounterFields;
   /** The value that the counter would show with `fields`. */
   displayedValue: number;
@@ -95,16 +94,4 @@ export function parseCounterForm(
     displayedValue: currentValue ?? fields.startValue,
     errors: { ...validateCounterFields(fields, currentValue), ...parseErrors },
   };
-}
-
-export function getChangedFields(
-  initialFields: CounterFields,
-  fields: CounterFields,
-): Partial<CounterFields> {
-  return Object.fromEntries(
-    Object.entries(fields).filter(
-      ([fieldName, value]) =>
-        !shallow(value, initialFields[fieldName as keyof CounterFields]),
-    ),
-  );
 }

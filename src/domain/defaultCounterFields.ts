@@ -1,5 +1,5 @@
-import type { CounterFields } from '../../domain/counter';
-import { COUNTER_COLORS } from '../../domain/counterColors';
+import type { CounterFields } from './counter';
+import { COUNTER_COLORS } from './counterColors';
 
 /** The first palette colour among those that occur least in `usedColors`. */
 function findLeastUsedColor(usedColors: string[]): string {

@@ -22,7 +22,7 @@ export function PaywallScreen({
 }: ScreenProps<'Paywall'>): ReactElement {
   const { t } = useTranslation();
   const isPro = useAppState(selectIsPro);
-  const hasRoomForLogo = useWindowDimensions().height >= MIN_HEIGHT_FOR_LOGO;
+  const isLogoVisible = useWindowDimensions().height >= MIN_HEIGHT_FOR_LOGO;
   const closeScreen = (): void => navigation.goBack();
   useAnnouncement(isPro ? t('pro.successTitle') : null);
 
@@ -38,7 +38,7 @@ export function PaywallScreen({
       }
     >
       <View style={styles.heading}>
-        {hasRoomForLogo && <Logo size={84} />}
+        {isLogoVisible && <Logo size={84} />}
         <View>
           <AppText role="heading" variant="title" isCentered>
             {t(isPro ? 'pro.successTitle' : 'pro.title')}

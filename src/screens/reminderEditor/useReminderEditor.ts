@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useConfirm } from '../../components/DialogProvider';
+import { useConfirm } from '../../components/dialog/useConfirm';
 import { showToast } from '../../components/Toast';
 import {
   createReminderDraft,
@@ -16,6 +16,7 @@ import {
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useHaptics } from '../../hooks/useHaptics';
+import { useReminderOutcomeToast } from '../../hooks/useReminderOutcomeToast';
 import { useAppState } from '../../hooks/useStateStore';
 import { useZonedNow } from '../../hooks/useZonedNow';
 import {
@@ -23,7 +24,6 @@ import {
   deleteReminder,
   editReminder,
 } from '../../state/reminders';
-import { useOutcomeToast } from './useOutcomeToast';
 
 interface ReminderEditor {
   draft: DatedReminderDraft;
@@ -34,7 +34,7 @@ interface ReminderEditor {
   /** Leaves the screen once the draft is stored. */
   saveDraft: () => Promise<void>;
   /** Asks, deletes and leaves the screen. */
-  confirmDeletion: (reminderId: string) => Promise<void>;
+  confirmAndDelete: (reminderId: string) => Promise<void>;
 }
 
 /** Edits `reminderId`, or a new reminder of `counterId` if it is undefined. */
@@ -45,7 +45,7 @@ export function useReminderEditor(
   const { t } = useTranslation();
   const confirm = useConfirm();
   const playHaptic = useHaptics();
-  const showOutcome = useOutcomeToast();
+  const showOutcome = useReminderOutcomeToast();
   const { runAction, isRunning } = useExclusiveAction();
   const now = useZonedNow();
   const reminder = useAppState(state =>
@@ -54,7 +54,7 @@ export function useReminderEditor(
   const [initialDraft] = useState(() => createReminderDraft(now, reminder));
   const [editedDraft, setEditedDraft] = useState(initialDraft);
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const leaveScreen = useDiscardGuard(
+  const closeScreen = useDiscardGuard(
     JSON.stringify(editedDraft) !== JSON.stringify(initialDraft),
   );
   const draft = resolveDraftDate(editedDraft, now);
@@ -74,18 +74,18 @@ export function useReminderEditor(
         ? createReminder(store, counterId, draft)
         : editReminder(store, reminderId, draft));
       showOutcome(outcome);
-      leaveScreen();
+      closeScreen();
     });
   }
 
-  async function confirmDeletion(id: string): Promise<void> {
+  async function confirmAndDelete(id: string): Promise<void> {
     const isConfirmed = await confirm({
       title: t('reminders.editor.deleteQuestion'),
       confirmLabel: t('common.delete'),
       isDestructive: true,
     });
     if (isConfirmed) {
-      await runAction(store => deleteReminder(store, id).then(leaveScreen));
+      await runAction(store => deleteReminder(store, id).then(closeScreen));
     }
   }
 
@@ -97,6 +97,6 @@ export function useReminderEditor(
     isSaving: isRunning,
     editDraft: edits => setEditedDraft(current => ({ ...current, ...edits })),
     saveDraft,
-    confirmDeletion,
+    confirmAndDelete,
   };
 }

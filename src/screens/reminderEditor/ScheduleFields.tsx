@@ -7,9 +7,9 @@ import type {
   DatedReminderDraft,
   ReminderDraft,
 } from '../../domain/reminderDraft';
+import { useDayText } from '../../hooks/useDayText';
 import { useServices } from '../../hooks/useStateStore';
 import { IntervalStepper } from './IntervalStepper';
-import { useDayText } from './useDayText';
 import { WeekdayPicker } from './WeekdayPicker';
 
 interface Props {
@@ -28,7 +28,7 @@ export function ScheduleFields({
 }: Props): ReactElement | null {
   const { t } = useTranslation();
   const { DateTimePicker } = useServices();
-  const formatDay = useDayText('medium');
+  const { describeScheduledDay } = useDayText();
 
   if (draft.kind === 'daily') {
     return null;
@@ -58,7 +58,7 @@ export function ScheduleFields({
           isCustom ? 'reminders.editor.startDate' : 'reminders.editor.date',
         )}
         value={draft.date}
-        valueText={formatDay(draft.date)}
+        valueText={describeScheduledDay(draft.date, 'medium')}
         // The picker cannot show a `value` before `minimumDay`.
         minimumDay={isCustom ? undefined : getEarlierDay(today, draft.date)}
         onChange={date => onEdit({ date })}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { FieldError } from '../../components/FieldError';
+import { FieldErrorText } from '../../components/FieldErrorText';
 import { PressableScale } from '../../components/PressableScale';
 import type { Weekday } from '../../domain/localDay';
 import { useOrderedWeekdays } from '../../hooks/useOrderedWeekdays';
@@ -73,7 +73,7 @@ export function WeekdayPicker({
   const { width, fontScale } = useWindowDimensions();
   const weekdays = useOrderedWeekdays();
   const minRowWidth = weekdays.length * MIN_TOUCH_SIZE * Math.max(fontScale, 1);
-  const fitsOneRow =
+  const isSingleRow =
     minRowWidth <= width - 2 * ROW_MARGIN &&
     weekdays.every(
       weekday =>
@@ -100,12 +100,12 @@ export function WeekdayPicker({
             key={weekday}
             weekday={weekday}
             isSelected={selectedWeekdays.includes(weekday)}
-            isCircle={fitsOneRow}
+            isCircle={isSingleRow}
             onPress={() => toggleWeekday(weekday)}
           />
         ))}
       </View>
-      {error !== undefined && <FieldError message={error} />}
+      {error !== undefined && <FieldErrorText message={error} />}
     </View>
   );
 }

@@ -1,14 +1,13 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
-import type { GoalProgress } from '../../domain/goal';
-import { useCounterText } from '../../hooks/useCounterText';
-import { type Color, useColor, useTheme } from '../../theme/ThemeProvider';
-import { RADII, SPACING } from '../../theme/tokens';
-import { MAX_VALUE_FONT_SCALE } from './StackedValue';
+import type { GoalProgress } from '../domain/goal';
+import { type Color, useColor, useTheme } from '../theme/ThemeProvider';
+import { MAX_NUMBER_FONT_SCALE, RADII, SPACING } from '../theme/tokens';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
 
 const APPEARANCES = {
   reached: { icon: CircleCheck, color: 'success', background: 'successTint' },
@@ -26,7 +25,7 @@ export function GoalBadge({
   progress,
   outlineColor,
 }: Props): ReactElement | null {
-  const { describeGoalStatus } = useCounterText();
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const borderColor = useColor(outlineColor);
   if (progress.status === 'open') {
@@ -45,10 +44,10 @@ export function GoalBadge({
       <AppText
         variant="captionStrong"
         color={color}
-        maxFontSizeMultiplier={MAX_VALUE_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_NUMBER_FONT_SCALE}
         style={styles.label}
       >
-        {describeGoalStatus(progress)}
+        {t(`goal.status.${progress.status}`)}
       </AppText>
     </View>
   );

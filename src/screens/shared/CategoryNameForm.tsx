@@ -1,10 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import {
-  useDialogAutoFocus,
-  useDialogDiscardGuard,
-} from '../../components/DialogProvider';
+import { useDialogAutoFocus } from '../../components/dialog/useDialogAutoFocus';
+import { useDialogDiscardGuard } from '../../components/dialog/useDialogDiscardGuard';
 import { TextField } from '../../components/TextField';
 import type { Category } from '../../domain/category';
 import {

@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AnimatedValue } from '../../components/AnimatedValue';
-import { AppText } from '../../components/AppText';
-import type { CounterSummary } from '../../domain/counterSummary';
-import { useFormatter } from '../../i18n/LocaleProvider';
-import type { Color } from '../../theme/ThemeProvider';
-import { SPACING, type TextVariant } from '../../theme/tokens';
-
-/** The font scale above which the value and its unit stop growing. */
-export const MAX_VALUE_FONT_SCALE = 1.3;
+import type { CounterSummary } from '../domain/counterSummary';
+import { useFormatter } from '../i18n/LocaleProvider';
+import type { Color } from '../theme/ThemeProvider';
+import {
+  MAX_NUMBER_FONT_SCALE,
+  SPACING,
+  type TextVariant,
+} from '../theme/tokens';
+import { AnimatedValue } from './AnimatedValue';
+import { AppText } from './AppText';
 
 interface Props {
   summary: CounterSummary;
@@ -40,7 +41,7 @@ export function StackedValue({
           aria-hidden
           variant={unitVariant}
           isCentered
-          maxFontSizeMultiplier={MAX_VALUE_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_NUMBER_FONT_SCALE}
           style={styles.unit}
         >
           {counter.suffix}

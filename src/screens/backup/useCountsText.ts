@@ -3,7 +3,7 @@ import type { RecordCounts } from '../../backup/stageFile';
 import { useFormatter } from '../../i18n/LocaleProvider';
 
 /** Returns a function that gives "2 counters, 35 entries", or null if both counts are 0. */
-export function useFormatCounts(): (counts: RecordCounts) => string | null {
+export function useCountsText(): (counts: RecordCounts) => string | null {
   const { t } = useTranslation();
   const { formatList } = useFormatter();
 

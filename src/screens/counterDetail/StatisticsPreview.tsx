@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { LockedChart } from '../../components/charts/LockedChart';
 import { ForwardIcon } from '../../components/directionalIcons';
 import { Icon } from '../../components/Icon';
 import { Panel } from '../../components/Panel';
 import { PressableScale } from '../../components/PressableScale';
 import { ProBadge } from '../../components/ProBadge';
 import { SPACING } from '../../theme/tokens';
-import { LockedChart } from './LockedChart';
 
 interface Props {
   /** The counter's colour. */
@@ -17,7 +17,7 @@ interface Props {
   onPress: () => void;
 }
 
-export function LockedPreview({ color, onPress }: Props): ReactElement {
+export function StatisticsPreview({ color, onPress }: Props): ReactElement {
   const { t } = useTranslation();
   return (
     <PressableScale

@@ -3,9 +3,9 @@ import {
   countDaysBetween,
   type DayRange,
   type LocalDay,
-} from '../../domain/localDay';
-import { useAppState } from '../../hooks/useStateStore';
-import { useFormatter } from '../../i18n/LocaleProvider';
+} from '../domain/localDay';
+import { useFormatter } from '../i18n/LocaleProvider';
+import { useAppState } from './useStateStore';
 
 /** A day further from today than this is shown with its year. */
 const MAX_DAYS_WITHOUT_YEAR = 183;
@@ -17,6 +17,10 @@ interface DayText {
   describeDayInRange: (day: LocalDay, range: DayRange) => string;
   /** `10 Dec – 8 Jan`. */
   describeRange: (range: DayRange) => string;
+  /** `10 Dec 2026 – 8 Jan 2027`. */
+  describeRangeWithYear: (range: DayRange) => string;
+  /** A reminder's day, with its year unless that is the current one. */
+  describeScheduledDay: (day: LocalDay, format: 'medium' | 'long') => string;
 }
 
 export function useDayText(): DayText {
@@ -43,13 +47,33 @@ export function useDayText(): DayText {
     return formatDay(day, isRecent(range.firstDay) ? 'short' : 'shortWithYear');
   }
 
-  function describeRange(range: DayRange): string {
-    const firstDay = describeDayInRange(range.firstDay, range);
-    const lastDay = describeDayInRange(range.lastDay, range);
+  function joinDays(firstDay: string, lastDay: string): string {
     return firstDay === lastDay
       ? firstDay
       : t('common.dayRange', { firstDay, lastDay });
   }
 
-  return { describeDay, describeDayInRange, describeRange };
+  function describeScheduledDay(
+    day: LocalDay,
+    format: 'medium' | 'long',
+  ): string {
+    const isCurrentYear = day.startsWith(today.slice(0, 4));
+    return formatDay(day, isCurrentYear ? format : `${format}WithYear`);
+  }
+
+  return {
+    describeDay,
+    describeDayInRange,
+    describeRange: range =>
+      joinDays(
+        describeDayInRange(range.firstDay, range),
+        describeDayInRange(range.lastDay, range),
+      ),
+    describeRangeWithYear: ({ firstDay, lastDay }) =>
+      joinDays(
+        formatDay(firstDay, 'shortWithYear'),
+        formatDay(lastDay, 'shortWithYear'),
+      ),
+    describeScheduledDay,
+  };
 }

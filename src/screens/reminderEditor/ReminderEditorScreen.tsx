@@ -12,13 +12,13 @@ import { REMINDER_KINDS, type ReminderFields } from '../../domain/reminder';
 import { getCalendarDay } from '../../domain/reminderOccurrences';
 import { useCloseWhenRemoved } from '../../hooks/useCloseWhenRemoved';
 import { useCounterSummary } from '../../hooks/useCounterSummary';
+import { useNextOccurrenceText } from '../../hooks/useNextOccurrenceText';
 import { useAppState, useServices } from '../../hooks/useStateStore';
 import type { ScreenProps } from '../../navigation/routes';
 import { SPACING } from '../../theme/tokens';
-import { PermissionBanner } from './PermissionBanner';
+import { PermissionBanner } from '../shared/PermissionBanner';
 import { ScheduleFields } from './ScheduleFields';
 import { TimePanel } from './TimePanel';
-import { useNextOccurrenceText } from './useNextOccurrenceText';
 import { useReminderEditor } from './useReminderEditor';
 
 export function ReminderEditorScreen({
@@ -37,7 +37,7 @@ export function ReminderEditorScreen({
     isSaving,
     editDraft,
     saveDraft,
-    confirmDeletion,
+    confirmAndDelete,
   } = useReminderEditor(counterId, reminderId);
   const nextText = useNextOccurrenceText(draft, now, 'long');
   useCloseWhenRemoved(counterId);
@@ -62,7 +62,7 @@ export function ReminderEditorScreen({
             icon={Trash}
             color="danger"
             label={t('reminders.editor.delete')}
-            onPress={() => void confirmDeletion(reminderId)}
+            onPress={() => void confirmAndDelete(reminderId)}
           />
         )
       }
@@ -100,7 +100,7 @@ export function ReminderEditorScreen({
         placeholder={t('reminders.defaultMessage', { name })}
         value={draft.message}
         error={getErrorText('message')}
-        returnKeyType="done"
+        enterKeyHint="done"
         onChangeText={message => editDraft({ message })}
       />
       {permission === 'denied' && <PermissionBanner />}

@@ -2,10 +2,10 @@ import Plus from 'lucide-react-native/icons/plus';
 import Tag from 'lucide-react-native/icons/tag';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useActionMenu } from '../../components/DialogProvider';
+import { useActionMenu } from '../../components/dialog/useActionMenu';
 import { Row } from '../../components/Row';
 import { useAppState } from '../../hooks/useStateStore';
-import { useCategoryPrompts } from './useCategoryPrompts';
+import { useCategoryPrompts } from '../shared/useCategoryPrompts';
 
 /** Menu item ids. They are numbers, so no category id equals them. */
 const NO_CATEGORY_ITEM = 0;
