@@ -1,5 +1,5 @@
 import type { Services } from '../src/services/Services';
-import { createFakeAds, type FakeAds } from './FakeAdSlot';
+import { type AdMode, createFakeAds, type FakeAds } from './FakeAdSlot';
 import { createFakeBilling, type FakeBilling } from './fakeBilling';
 import { interceptStatements } from './interceptStatements';
 import { SAMPLE_WALLPAPER_PALETTE } from './sampleWallpaperPalette';
@@ -23,12 +23,11 @@ export interface DevServices extends SwitchableServices {
 }
 
 /** The fake store, the fake ads, and a platform's services behind the dev switches. */
-export function createDevServices({
-  clock,
-  device,
-  openDatabase,
-}: SwitchableServices): DevServices {
-  const ads = createFakeAds();
+export function createDevServices(
+  { clock, device, openDatabase }: SwitchableServices,
+  initialAdMode?: AdMode,
+): DevServices {
+  const ads = createFakeAds(initialAdMode);
   const switches: DevSwitches = {
     clockOffset: 0,
     hasSampleWallpaper: false,

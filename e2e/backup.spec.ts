@@ -2,19 +2,15 @@ import type { Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 import { chooseFile, type ChosenFile } from './fileChooser';
 import { expect, test } from './fixtures';
+import { getButton } from './locators';
 import { FIXED_NOW, openPreview, reloadPreview } from './preview';
 
-async function clickButtons(page: Page, ...names: string[]): Promise<void> {
-  for (const name of names) {
-    await page.getByRole('button', { name, exact: true }).click();
-  }
-}
-
 async function downloadBackup(page: Page): Promise<ChosenFile> {
-  await clickButtons(page, 'Settings', 'Export');
+  await getButton(page, 'Settings').click();
+  await getButton(page, 'Export').click();
   const [download] = await Promise.all([
     page.waitForEvent('download'),
-    clickButtons(page, 'Export backup'),
+    getButton(page, 'Export backup').click(),
   ]);
   return {
     name: download.suggestedFilename(),
@@ -33,14 +29,15 @@ test('a downloaded backup restores a fresh install through the file chooser', as
   const backup = await downloadBackup(page);
   await openPreview(page, { pro: true, now: FIXED_NOW });
 
-  await clickButtons(page, 'Settings', 'Import');
+  await getButton(page, 'Settings').click();
+  await getButton(page, 'Import').click();
   await chooseFile(page, 'Choose a file', backup);
-  await clickButtons(page, 'Replace all', 'Replace', 'Show my counters');
+  await getButton(page, 'Replace all').click();
+  await getButton(page, 'Replace').click();
+  await getButton(page, 'Show my counters').click();
   await reloadPreview(page);
 
-  await expect(
-    page.getByRole('button', { name: 'Increase Running' }),
-  ).toBeVisible();
+  await expect(getButton(page, 'Increase Running')).toBeVisible();
   expect(backup.name).toBe('fivebar-backup-2027-01-08.json');
   expect(parseRecords(await downloadBackup(page))).toEqual(
     parseRecords(backup),

@@ -1,12 +1,13 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from './fixtures';
+import { getButton } from './locators';
 import { openPreview, reloadPreview, runDevAction } from './preview';
 
 const CATEGORY_NAMES = ['Health', 'Fitness', 'Hobbies'];
 
 async function openCategories(page: Page): Promise<void> {
-  await page.getByRole('button', { name: 'Settings' }).click();
-  await page.getByRole('button', { name: 'Categories' }).click();
+  await getButton(page, 'Settings').click();
+  await getButton(page, 'Categories').click();
 }
 
 async function dragCategory(
@@ -28,9 +29,9 @@ test.beforeEach(async ({ page }) => {
   await openPreview(page);
   await openCategories(page);
   for (const name of CATEGORY_NAMES) {
-    await page.getByRole('button', { name: 'New category' }).click();
+    await getButton(page, 'New category').click();
     await page.getByLabel('Category name').fill(name);
-    await page.getByRole('button', { name: 'Add' }).click();
+    await getButton(page, 'Add').click();
     await expect(page.getByLabel('Category name')).toBeHidden();
   }
 });

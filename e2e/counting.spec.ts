@@ -1,7 +1,15 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
+import { LONG_COUNTER_NAME } from '../dev/sampleData/extremes';
 import { expect, test } from './fixtures';
 import { dragPointer, LONG_PRESS_DURATION } from './gestures';
-import { FIXED_NOW, openPreview, reloadPreview, runDevAction } from './preview';
+import { getButton, getField } from './locators';
+import {
+  FIXED_NOW,
+  openPreview,
+  reloadPreview,
+  runDevAction,
+  setLayoutDirection,
+} from './preview';
 
 const DEMO_NAMES = ['Water', 'Push-ups', 'Running', 'Scarf'];
 const DELETE_QUESTION = 'Delete this counter and its history?';
@@ -9,20 +17,10 @@ const DELETE_QUESTION = 'Delete this counter and its history?';
 /** A card's height with the gap below it. */
 const CARD_HEIGHT = 126;
 
-function getButton(page: Page, name: string): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
-
-function getField(page: Page, name: string): Locator {
-  return page.getByRole('textbox', { name, exact: true });
-}
-
 function getCardNames(page: Page): Promise<(string | undefined)[]> {
-  return page
-    .getByRole('button', { name: /^Increase / })
-    .evaluateAll(buttons =>
-      buttons.map(button => button.ariaLabel?.replace('Increase ', '')),
-    );
+  return getButton(page, /^Increase /).evaluateAll(buttons =>
+    buttons.map(button => button.ariaLabel?.replace('Increase ', '')),
+  );
 }
 
 function openDemo(page: Page): Promise<void> {
@@ -86,9 +84,7 @@ test.describe('swiping', () => {
   });
 
   test('mirrors in a right-to-left layout', async ({ page }) => {
-    await page.addInitScript(() =>
-      localStorage.setItem('layoutDirection', 'rtl'),
-    );
+    await setLayoutDirection(page, 'rtl');
     await openDemo(page);
 
     await dragPointer(getButton(page, 'Water'), { deltaX: 110 });
@@ -143,7 +139,7 @@ test.describe('reordering', () => {
       .toEqual(['Running', 'Water', 'Push-ups', 'Scarf']);
   });
 
-  test('snaps back when the write fails', async ({ page }) => {
+  test('reverts when the write fails', async ({ page }) => {
     await openDemo(page);
     const expectedBox = await getButton(page, 'Water').boundingBox();
     await runDevAction(page, 'failWrites');
@@ -164,7 +160,7 @@ test.describe('on a screen 320 wide', () => {
   test('a 40-character name leaves room for every digit and both buttons', async ({
     page,
   }) => {
-    const name = 'Wholemeal flour shipped to both bakeries';
+    const name = LONG_COUNTER_NAME;
     await openPreview(page, { scenario: 'extremes', pro: true });
 
     const valueEnd = await page

@@ -1,11 +1,9 @@
 import type { Page } from '@playwright/test';
+import { LONG_COUNTER_NAME } from '../dev/sampleData/extremes';
 import { expect, test } from './fixtures';
 import { dragPointer } from './gestures';
+import { getButton, getField } from './locators';
 import { FIXED_NOW, openPreview } from './preview';
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 function getValue(page: Page, value: string) {
   return page.getByLabel(value, { exact: true }).filter({ visible: true });
@@ -17,7 +15,7 @@ async function openWater(page: Page) {
   await getButton(page, 'Water').tap();
 }
 
-test('the + button stays in place when a tap reaches the goal', async ({
+test('the + button keeps its position when a tap reaches the goal', async ({
   page,
 }) => {
   await openWater(page);
@@ -32,13 +30,13 @@ test('the + button stays in place when a tap reaches the goal', async ({
   await expect.poll(() => button.boundingBox()).toEqual(initialBox);
 });
 
-test('an entry added from a dot changes that day and leaves today alone', async ({
+test('an entry added from a dot changes that day and not today', async ({
   page,
 }) => {
   await openWater(page);
 
   await getButton(page, 'Thursday 7 January, goal met').tap();
-  await page.getByLabel('Amount', { exact: true }).fill('-8');
+  await getField(page, 'Amount').fill('-8');
   await getButton(page, 'Save entry').tap();
 
   await expect(
@@ -78,7 +76,7 @@ test('full screen counts a tap that slides', async ({ page }) => {
 test('a long name and every digit are visible at 320 wide', async ({
   page,
 }) => {
-  const name = 'Wholemeal flour shipped to both bakeries';
+  const name = LONG_COUNTER_NAME;
   await page.setViewportSize({ width: 320, height: 568 });
   await openPreview(page, { scenario: 'extremes', now: FIXED_NOW });
 

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { getButton } from './locators';
 
 export interface ChosenFile {
   name: string;
@@ -13,7 +14,7 @@ export async function chooseFile(
 ): Promise<void> {
   const [chooser] = await Promise.all([
     page.waitForEvent('filechooser'),
-    page.getByRole('button', { name: buttonName, exact: true }).click(),
+    getButton(page, buttonName).click(),
   ]);
   await chooser.setFiles({
     name,

@@ -1,4 +1,5 @@
 import { expect, test } from './fixtures';
+import { getButton, getField } from './locators';
 import { openPreview } from './preview';
 
 /** The part of a 390x844 screen that an open keyboard leaves free. */
@@ -8,8 +9,8 @@ test('the focused field stays visible when the viewport shrinks', async ({
   page,
 }) => {
   await openPreview(page, { scenario: 'empty' });
-  await page.getByRole('button', { name: 'Create a counter' }).click();
-  const field = page.getByLabel('Unit', { exact: true });
+  await getButton(page, 'Create a counter').click();
+  const field = getField(page, 'Unit');
   await field.click();
 
   await page.setViewportSize(VIEWPORT_ABOVE_KEYBOARD);

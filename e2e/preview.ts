@@ -4,6 +4,7 @@ import {
   formatPreviewOptions,
   type PreviewOptions,
 } from '../dev/browser/previewOptions';
+import type { LayoutDirection } from '../src/services/Device';
 
 /** A Friday evening, for the `now` option. */
 export const FIXED_NOW = '2027-01-08T19:00:00Z';
@@ -41,4 +42,15 @@ export async function runDevAction(
   actionId: DevActionId,
 ): Promise<void> {
   await page.evaluate(id => window.runDevAction(id), actionId);
+}
+
+/** Call it before `openPreview`, because the preview reads the direction at launch. */
+export async function setLayoutDirection(
+  page: Page,
+  direction: LayoutDirection,
+): Promise<void> {
+  await page.addInitScript(
+    value => localStorage.setItem('layoutDirection', value),
+    direction,
+  );
 }

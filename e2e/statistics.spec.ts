@@ -1,7 +1,8 @@
 import type { Locator, Page } from '@playwright/test';
 import { expect, test } from './fixtures';
 import { dragPointer } from './gestures';
-import { FIXED_NOW, openPreview } from './preview';
+import { getButton } from './locators';
+import { FIXED_NOW, openPreview, setLayoutDirection } from './preview';
 
 /** `#FF8066`, the colour of the demo's Push-ups. */
 const PUSH_UPS_RGB = [255, 128, 102];
@@ -14,8 +15,8 @@ const EMPTY_DAY_INDEXES = [3, 8, 14, 15, 21, 25];
 
 async function openStatistics(page: Page): Promise<void> {
   await openPreview(page, { scenario: 'demo', pro: true, now: FIXED_NOW });
-  await page.getByRole('button', { name: 'Push-ups', exact: true }).click();
-  await page.getByRole('button', { name: 'Statistics' }).click();
+  await getButton(page, 'Push-ups').click();
+  await getButton(page, 'Statistics').click();
 }
 
 function getChart(page: Page, name: string): Locator {
@@ -162,9 +163,7 @@ test('loads further pages of history as it scrolls', async ({ page }) => {
 
 test.describe('in a right-to-left layout', () => {
   test.beforeEach(async ({ page }) => {
-    await page.addInitScript(() =>
-      localStorage.setItem('layoutDirection', 'rtl'),
-    );
+    await setLayoutDirection(page, 'rtl');
     await openStatistics(page);
   });
 

@@ -9,6 +9,7 @@ import { chromium, type Browser } from '@playwright/test';
 import path from 'node:path';
 import type { ViteDevServer } from 'vite';
 import { findChromiumPath } from '../e2e/chromium';
+import { setLayoutDirection } from '../e2e/preview';
 import type { LanguageCode } from '../src/i18n/languages';
 import { resolveLocale } from '../src/i18n/locale';
 import { createFakeDevice } from '../test/fakeDevice';
@@ -52,11 +53,7 @@ async function captureLanguage(
   });
   // Reusing one page keeps the compiled scripts and WebAssembly cached.
   const page = await context.newPage();
-  // The layout direction is read at launch, before the app knows its language.
-  await page.addInitScript(
-    direction => localStorage.setItem('layoutDirection', direction),
-    locale.direction,
-  );
+  await setLayoutDirection(page, locale.direction);
   for (const scene of scenes) {
     for (const width of flags.width) {
       for (const themeNames of groupThemesByPageLoad(flags.theme)) {

@@ -54,6 +54,4 @@ async function createOutputFile(
 }
 
 /** Sharing is a download, and picking is the browser's file chooser. */
-export function createBrowserFileSystem(): FileSystem {
-  return { pickFile, createOutputFile };
-}
+export const browserFileSystem: FileSystem = { pickFile, createOutputFile };

@@ -13,7 +13,7 @@ import { browserClock } from './browserClock';
 import { openSavedDatabase, openTemporaryDatabase } from './browserDatabase';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserDevice } from './browserDevice';
-import { createBrowserFileSystem } from './browserFileSystem';
+import { browserFileSystem } from './browserFileSystem';
 import { browserHaptics } from './browserHaptics';
 import { DevPanel } from './DevPanel';
 import { LAYOUT_DIRECTION } from './layoutDirection';
@@ -31,12 +31,12 @@ function createPreviewContext({
     clock: now ? createFakeClock({ now }) : browserClock,
     device: browserDevice,
   };
-  const devServices = createDevServices(platformServices);
+  const devServices = createDevServices(platformServices, 'release');
   const services = {
     ...devServices,
     notifier: createFakeNotifier(devServices.clock),
     haptics: browserHaptics,
-    fileSystem: createBrowserFileSystem(),
+    fileSystem: browserFileSystem,
     DateTimePicker: BrowserDateTimePicker,
     logError: console.warn,
   };

@@ -6,6 +6,7 @@ import {
   type SampleData,
 } from './SampleData';
 
+export const LONG_COUNTER_NAME = 'Wholemeal flour shipped to both bakeries';
 const LONG_CATEGORY_NAME = 'Warehouse and stock deliveries';
 
 /** The longest text and the most unusual histories that layouts and charts must hold. */
@@ -14,7 +15,7 @@ export const EXTREMES_DATA: SampleData = {
   counters: [
     {
       fields: {
-        name: 'Wholemeal flour shipped to both bakeries',
+        name: LONG_COUNTER_NAME,
         color: COUNTER_COLORS.amber,
         suffix: 'kg',
         step: 1234.56,

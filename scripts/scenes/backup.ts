@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { chooseFile, type ChosenFile } from '../../e2e/fileChooser';
 import { buildHabitsCsv, buildZip } from '../../test/loopExport';
 import type { Scene, SceneContext } from '../screenshots/Scene';
+import { openSettings } from './settings';
 
 const BACKUP_FILE = {
   name: 'backup.json',
@@ -59,12 +60,11 @@ function buildLargeBetterCounterFile(): ChosenFile {
   };
 }
 
-async function openScreen(
-  { t, pressControl }: SceneContext,
+function openScreen(
+  context: SceneContext,
   screenKey: 'export' | 'import',
 ): Promise<void> {
-  await pressControl(t('settings.title'));
-  await pressControl(t(`backup.${screenKey}.title`));
+  return openSettings(context, context.t(`backup.${screenKey}.title`));
 }
 
 async function pickFile(

@@ -1,6 +1,6 @@
+import { LONG_COUNTER_NAME } from '../../dev/sampleData/extremes';
 import type { Scene, SceneContext } from '../screenshots/Scene';
 
-const LONG_NAME = 'Wholemeal flour shipped to both bakeries';
 const EXTREMES = { scenario: 'extremes', pro: true } as const;
 
 type Step = (context: SceneContext) => Promise<void>;
@@ -62,7 +62,7 @@ export const scenes: Scene[] = [
   {
     name: 'detail-long-text',
     options: EXTREMES,
-    runSteps: openDetail(LONG_NAME),
+    runSteps: openDetail(LONG_COUNTER_NAME),
   },
   { name: 'detail-menu', runSteps: openDetail('Water', openMenu) },
   { name: 'detail-menu-locked', runSteps: openDetail('Scarf', openMenu) },
@@ -100,7 +100,7 @@ export const scenes: Scene[] = [
     options: EXTREMES,
     height: 844,
     runSteps: openDetail(
-      LONG_NAME,
+      LONG_COUNTER_NAME,
       openAddEntry,
       selectEarlier,
       async ({ page, t, fillField, pressControl }) => {
@@ -127,6 +127,6 @@ export const scenes: Scene[] = [
   {
     name: 'full-screen-long-text',
     options: EXTREMES,
-    runSteps: openDetail(LONG_NAME, openFullScreen),
+    runSteps: openDetail(LONG_COUNTER_NAME, openFullScreen),
   },
 ];

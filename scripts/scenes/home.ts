@@ -1,16 +1,13 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import {
   dragPointer,
   LONG_PRESS_DURATION,
   startDrag,
 } from '../../e2e/gestures';
+import { getButton } from '../../e2e/locators';
 import type { Scene } from '../screenshots/Scene';
 
 const SWIPE_DISTANCE = 110;
-
-function getCard(page: Page, name: string): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
 
 async function getSwipeDelta(page: Page): Promise<number> {
   const direction = await page.locator('body').getAttribute('dir');
@@ -51,7 +48,7 @@ export const scenes: Scene[] = [
   {
     name: 'home-swipe',
     async runSteps({ page }) {
-      await startDrag(getCard(page, 'Push-ups'), {
+      await startDrag(getButton(page, 'Push-ups'), {
         deltaX: await getSwipeDelta(page),
       });
     },
@@ -59,7 +56,7 @@ export const scenes: Scene[] = [
   {
     name: 'home-delete',
     async runSteps({ page, t }) {
-      await dragPointer(getCard(page, 'Water'), {
+      await dragPointer(getButton(page, 'Water'), {
         deltaX: await getSwipeDelta(page),
       });
       await page.getByText(t('common.deleteCounterTitle')).waitFor();
@@ -69,7 +66,7 @@ export const scenes: Scene[] = [
     name: 'home-category-empty',
     async runSteps({ page, t, pressControl }) {
       await pressControl('Hobbies');
-      await dragPointer(getCard(page, 'Scarf'), {
+      await dragPointer(getButton(page, 'Scarf'), {
         deltaX: await getSwipeDelta(page),
       });
       await pressControl(t('common.delete'));
@@ -79,7 +76,7 @@ export const scenes: Scene[] = [
   {
     name: 'home-drag',
     async runSteps({ page }) {
-      await startDrag(getCard(page, 'Water'), {
+      await startDrag(getButton(page, 'Water'), {
         deltaY: 100,
         waitBeforeMove: () =>
           page.getByTestId('reorder-handle-Water').waitFor(),
@@ -89,7 +86,7 @@ export const scenes: Scene[] = [
   {
     name: 'home-reorder',
     async runSteps({ page }) {
-      await getCard(page, 'Water').click({ delay: LONG_PRESS_DURATION });
+      await getButton(page, 'Water').click({ delay: LONG_PRESS_DURATION });
     },
   },
 ];

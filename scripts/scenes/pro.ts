@@ -1,8 +1,8 @@
 import type { Scene, SceneContext } from '../screenshots/Scene';
+import { openSettings } from './settings';
 
-async function openPaywall({ t, pressControl }: SceneContext): Promise<void> {
-  await pressControl(t('settings.title'));
-  await pressControl(t('pro.upgrade'));
+function openPaywall(context: SceneContext): Promise<void> {
+  return openSettings(context, context.t('pro.upgrade'));
 }
 
 async function buyPro(context: SceneContext): Promise<void> {
@@ -10,9 +10,8 @@ async function buyPro(context: SceneContext): Promise<void> {
   await context.pressControl(context.t('pro.buy', { price: '€4.99' }));
 }
 
-async function openArchive({ t, pressControl }: SceneContext): Promise<void> {
-  await pressControl(t('settings.title'));
-  await pressControl(t('archive.title'));
+function openArchive(context: SceneContext): Promise<void> {
+  return openSettings(context, context.t('archive.title'));
 }
 
 export const scenes: Scene[] = [

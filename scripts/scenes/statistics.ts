@@ -1,10 +1,9 @@
+import { LONG_COUNTER_NAME } from '../../dev/sampleData/extremes';
 import type { StatisticsRange } from '../../src/domain/statistics/statisticsPeriod';
 import type { Scene, SceneContext } from '../screenshots/Scene';
 
 /** Shows every panel and the first history rows. */
 const FULL_HEIGHT = 1950;
-
-const LONG_NAME = 'Wholemeal flour shipped to both bakeries';
 
 interface StatisticsScene extends Omit<Scene, 'options'> {
   scenario?: 'demo' | 'extremes';
@@ -98,7 +97,7 @@ const statisticsScenes: StatisticsScene[] = [
   {
     name: 'long-text',
     scenario: 'extremes',
-    counterName: LONG_NAME,
+    counterName: LONG_COUNTER_NAME,
     height: FULL_HEIGHT,
     runSteps: selectInEveryChart,
   },
