@@ -1,8 +1,15 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { pressButton } from '../../../test/counterDetail';
-import { buildHistory } from '../../../test/factories';
+import { renderDetail } from '../../../test/counterApp';
 import { buildDailyDeltas } from '../../../test/historyPages';
-import { advanceTimers, renderApp } from '../../../test/renderApp';
+import {
+  advanceTimers,
+  findButton,
+  getButton,
+  pressButton,
+  runAccessibilityAction,
+  selectOption,
+} from '../../../test/interactions';
+import { deleteCounter } from '../../state/counters';
 import {
   resetCounter,
   setCounterValue,
@@ -15,20 +22,11 @@ import { HISTORY_PAGE_SIZE } from '../../state/statistics';
 const TWO_DAYS = { '2027-01-07': 8, '2027-01-08': 3 };
 const TODAY_ENTRY = '10:00, +3, value 11';
 
-async function openDetail({
-  counter: overrides = {},
-  deltaByDay = TWO_DAYS,
-  ...options
-} = {}) {
-  const { counter, events } = buildHistory(overrides, deltaByDay);
-  const app = await renderApp({
-    counters: [counter],
-    events,
-    isPro: true,
-    ...options,
-  });
-  await pressButton(counter.name);
-  return { ...app, counterId: counter.id };
+function openDetail({ counter = {}, ...options } = {}) {
+  return renderDetail(
+    { suffix: '', ...counter },
+    { isPro: true, deltaByDay: TWO_DAYS, ...options },
+  );
 }
 
 async function openStatistics(options = {}) {
@@ -44,12 +42,9 @@ async function selectTab(name) {
 /** Applies a screen reader's adjust gestures to a chart, and returns the chart. */
 async function adjustChart(name, ...actionNames) {
   for (const actionName of actionNames) {
-    await fireEvent(
+    await runAccessibilityAction(
       await screen.findByRole('adjustable', { name }),
-      'accessibilityAction',
-      {
-        nativeEvent: { actionName },
-      },
+      actionName,
     );
   }
   return screen.getByRole('adjustable', { name });
@@ -205,10 +200,10 @@ describe('charts', () => {
   });
 
   it('sums the bars by month on the Month switch', async () => {
-    const { user } = await openStatistics();
+    await openStatistics();
     await selectTab('12 months');
 
-    await user.press(await screen.findByRole('radio', { name: 'Month' }));
+    await selectOption('Month');
 
     expect(
       await adjustChart(/per month/, 'decrement'),
@@ -226,11 +221,11 @@ describe('charts', () => {
   });
 
   it('draws a weekly goal over weekly bars', async () => {
-    const { user } = await openStatistics({
+    await openStatistics({
       counter: { goal: { kind: 'atLeast', amount: 3, period: 'week' } },
     });
 
-    await user.press(await screen.findByRole('radio', { name: 'Week' }));
+    await selectOption('Week');
 
     expect(screen.getByText('Goal: 3 a week')).toBeOnTheScreen();
   });
@@ -275,9 +270,7 @@ describe('history', () => {
 
     await pressButton('Statistics');
 
-    expect(
-      await screen.findByRole('button', { name: '21:00, +1, value 12' }),
-    ).toBeOnTheScreen();
+    expect(await findButton('21:00, +1, value 12')).toBeOnTheScreen();
   });
 
   it('labels a set', async () => {
@@ -286,9 +279,7 @@ describe('history', () => {
     await act(() => setCounterValue(store, counterId, 20));
 
     expect(
-      await screen.findByRole('button', {
-        name: '12:00, Value set, +9, value 20',
-      }),
+      await findButton('12:00, Value set, +9, value 20'),
     ).toBeOnTheScreen();
   });
 
@@ -297,9 +288,7 @@ describe('history', () => {
 
     await act(() => resetCounter(store, counterId));
 
-    expect(
-      await screen.findByRole('button', { name: '12:00, Reset, value 0' }),
-    ).toBeOnTheScreen();
+    expect(await findButton('12:00, Reset, value 0')).toBeOnTheScreen();
   });
 
   it('shows an automatic reset as text that cannot be deleted', async () => {
@@ -349,9 +338,7 @@ describe('history', () => {
 
     await pressButton('Retry');
 
-    expect(
-      await screen.findByRole('button', { name: TODAY_ENTRY }),
-    ).toBeOnTheScreen();
+    expect(await findButton(TODAY_ENTRY)).toBeOnTheScreen();
   });
 });
 
@@ -362,9 +349,7 @@ describe('deleting an entry', () => {
 
     await pressButton('Delete');
 
-    expect(
-      await screen.findByRole('button', { name: '10:00, +3, value 3' }),
-    ).toBeOnTheScreen();
+    expect(await findButton('10:00, +3, value 3')).toBeOnTheScreen();
   });
 
   it('keeps the entry on Cancel', async () => {
@@ -374,18 +359,16 @@ describe('deleting an entry', () => {
     await pressButton('Cancel');
     await advanceTimers(1000);
 
-    expect(screen.getByRole('button', { name: TODAY_ENTRY })).toBeOnTheScreen();
+    expect(getButton(TODAY_ENTRY)).toBeOnTheScreen();
   });
 
   it('is an accessibility action that names the entry', async () => {
     await openStatistics();
-    const row = await screen.findByRole('button', { name: TODAY_ENTRY });
+    const row = await findButton(TODAY_ENTRY);
 
-    await fireEvent(row, 'accessibilityAction', {
-      nativeEvent: { actionName: 'delete' },
-    });
+    await runAccessibilityAction(row, 'delete');
 
-    expect(await screen.findByText(/^Today, 10:00, \+3\./)).toBeOnTheScreen();
+    expect(await screen.findByText(/^Today, 10:00, \+3\s/)).toBeOnTheScreen();
   });
 
   it('is refused without a question when the counter is locked', async () => {
@@ -396,4 +379,12 @@ describe('deleting an entry', () => {
     expect(await screen.findByText('Locked')).toBeOnTheScreen();
     expect(screen.queryByText('Delete this entry?')).not.toBeOnTheScreen();
   });
+});
+
+it('closes when its counter is deleted', async () => {
+  const { store, counterId } = await openStatistics();
+
+  await act(() => deleteCounter(store, counterId));
+
+  expect(await screen.findByText('No counters yet')).toBeOnTheScreen();
 });
