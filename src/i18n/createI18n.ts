@@ -1,5 +1,3 @@
-// Hermes has no Intl.PluralRules, and without it i18next applies English rules.
-import 'intl-pluralrules';
 import { createInstance, type i18n as I18n } from 'i18next';
 import { isolateText } from './bidi';
 import { createFormatter } from './formatter';

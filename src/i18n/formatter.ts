@@ -56,16 +56,16 @@ const TIME_FORMATS = {
 
 const REFERENCE_MONDAY: LocalDay = '2024-01-01';
 
-export type DayFormat = keyof typeof DAY_FORMATS;
+type DayFormat = keyof typeof DAY_FORMATS;
 export type MonthFormat = keyof typeof MONTH_FORMATS;
-export type WeekdayFormat = 'long' | 'short' | 'narrow';
+type WeekdayFormat = 'long' | 'short' | 'narrow';
 
 export interface Formatter {
   /** `1,240.5`: grouped, at most 2 decimals, never `-0`. */
   formatAmount: (amount: number) => string;
   /** `1240.5`: ungrouped, as the initial text of a field. */
   formatAmountInput: (amount: number) => string;
-  /** `+40`, `-3` or `0`. */
+  /** `+40`, `−3` or `0`. */
   formatSignedAmount: (amount: number) => string;
   /** `5 kg`, or `5` when `unit` is empty. */
   formatAmountWithUnit: (amount: number, unit: string) => string;
@@ -73,7 +73,7 @@ export interface Formatter {
   appendUnit: (amountText: string, unit: string) => string;
   /** `18%` for a `fraction` of 0.18. */
   formatPercent: (fraction: number) => string;
-  /** `+18%`, `-50%` or `0%`. */
+  /** `+18%`, `−50%` or `0%`. */
   formatSignedPercent: (fraction: number) => string;
   /** `18:42` or `6:42 pm`. */
   formatTime: (time: LocalTime) => string;
@@ -91,12 +91,16 @@ function roundToHundredths(value: number): number {
   return (Math.sign(value) * Math.round(Math.abs(value) * 100)) / 100 + 0;
 }
 
+/** Replaces the hyphen of `Intl` with U+2212, which has the width and height of `+`. */
+function formatNumber(numberFormat: Intl.NumberFormat, value: number): string {
+  return numberFormat.format(roundToHundredths(value)).replace('-', '−');
+}
+
 /** Hermes has no `signDisplay` on iOS; `+` takes the position of the minus. */
 function formatSigned(numberFormat: Intl.NumberFormat, value: number): string {
-  const roundedValue = roundToHundredths(value);
-  return roundedValue > 0
-    ? numberFormat.format(-roundedValue).replace(/[-−]/, '+')
-    : numberFormat.format(roundedValue);
+  return roundToHundredths(value) > 0
+    ? formatNumber(numberFormat, -value).replace('−', '+')
+    : formatNumber(numberFormat, value);
 }
 
 export function createFormatter(locale: Locale): Formatter {
@@ -135,7 +139,7 @@ export function createFormatter(locale: Locale): Formatter {
   }
 
   function formatAmount(amount: number): string {
-    return amountFormat.format(roundToHundredths(amount));
+    return formatNumber(amountFormat, amount);
   }
 
   function appendUnit(amountText: string, unit: string): string {
