@@ -1,19 +1,12 @@
-import { execFileSync } from 'node:child_process';
 import { readFileSync, statSync } from 'node:fs';
 import { SourceMap, type SourceMapPayload } from 'node:module';
 import path from 'node:path';
+import { compileBytecode } from './compileBytecode';
 import { type Platform, PROJECT_DIRECTORY, runReactNativeCli } from './project';
 
 export const MAX_BYTECODE_BYTES = 4_000_000;
 
 const REPORTED_PACKAGE_COUNT = 10;
-
-const HERMES_COMPILER_PATH = path.join(
-  PROJECT_DIRECTORY,
-  'node_modules/hermes-compiler/hermesc',
-  process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin',
-  'hermesc',
-);
 
 interface Bundle {
   platform: Platform;
@@ -77,25 +70,19 @@ export function checkBundle(
   const bundlePath = path.join(outputDirectory, `${platform}.js`);
   const sourceMapPath = `${bundlePath}.map`;
   const bytecodePath = `${bundlePath}.hbc`;
-  // Both commands get the flags that the Gradle and Xcode builds pass.
+  // The flags that the Gradle and Xcode builds pass.
   runReactNativeCli([
     'bundle',
     '--dev=false',
     '--minify=false',
+    '--reset-cache',
     '--entry-file=index.js',
     `--platform=${platform}`,
     `--assets-dest=${outputDirectory}`,
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`,
   ]);
-  execFileSync(HERMES_COMPILER_PATH, [
-    '-w',
-    '-O',
-    '-emit-binary',
-    '-output-source-map',
-    `-out=${bytecodePath}`,
-    bundlePath,
-  ]);
+  compileBytecode(platform, bundlePath, bytecodePath);
 
   const payload = JSON.parse(
     readFileSync(sourceMapPath, 'utf8'),

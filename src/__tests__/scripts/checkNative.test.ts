@@ -2,6 +2,7 @@ import {
   findBundleErrors,
   MAX_BYTECODE_BYTES,
 } from '../../../scripts/native/checkBundle';
+import { parseHermesFlags } from '../../../scripts/native/compileBytecode';
 import {
   compareSignatures,
   parseJavaSignatures,
@@ -50,6 +51,22 @@ describe('release bundle', () => {
     expect(errors).toEqual([
       expect.stringContaining(`the limit is ${MAX_BYTECODE_BYTES}`),
     ]);
+  });
+});
+
+describe('Hermes flags', () => {
+  it('parses the hermesFlags list of a Gradle script', () => {
+    const gradleScript = 'react {\n    hermesFlags = ["-O", "-g0"]\n}';
+
+    expect(parseHermesFlags(gradleScript)).toEqual(['-O', '-g0']);
+  });
+
+  it('throws when the assignment is commented out', () => {
+    const gradleScript = 'react {\n    // hermesFlags = ["-O"]\n}';
+
+    expect(() => parseHermesFlags(gradleScript)).toThrow(
+      'does not assign hermesFlags',
+    );
   });
 });
 
