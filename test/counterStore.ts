@@ -1,14 +1,11 @@
 import type { Counter } from '../src/domain/counter';
-import { MIN_POSITION } from '../src/domain/countEvent';
 import { ALL_DAYS, type LocalDay } from '../src/domain/localDay';
 import { stepCounter } from '../src/state/counting';
 import { loadState } from '../src/state/loadState';
 import { readDailyTotals } from '../src/storage/dailyTotalRepository';
-import { readEventsAfter } from '../src/storage/eventRepository';
 import { buildHistory } from './factories';
+import { readEvents } from './readEvents';
 import { createTestStore, type TestStoreOptions } from './testStore';
-
-const NO_LIMIT = -1;
 
 interface CounterStoreOptions extends TestStoreOptions {
   /** The counter's history; see `buildHistory`. */
@@ -34,9 +31,7 @@ export async function createCounterStore(
     counterId,
     getSummary: () => store.getState().summaries.get(counterId),
     readEvents: () =>
-      store.storage.runExclusive(database =>
-        readEventsAfter(database, counterId, MIN_POSITION, NO_LIMIT),
-      ),
+      store.storage.runExclusive(database => readEvents(database, counterId)),
     readTotals: () =>
       store.storage.runExclusive(database =>
         readDailyTotals(database, counterId, ALL_DAYS),

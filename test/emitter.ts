@@ -1,6 +1,6 @@
 import type { Unsubscribe } from '../src/services/Unsubscribe';
 
-export interface Emitter<Value> {
+interface Emitter<Value> {
   subscribe: (handler: (value: Value) => void) => Unsubscribe;
   emit: (value: Value) => void;
 }

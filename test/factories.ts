@@ -10,6 +10,7 @@ import { getLocalDay, type LocalDay } from '../src/domain/localDay';
 import type { Reminder } from '../src/domain/reminder';
 import { computeStreak } from '../src/domain/streak';
 import { computeDeltaChange } from '../src/domain/valueChange';
+import type { Entry } from '../src/state/historyEdits';
 
 const CREATED_AT = '2027-01-01T09:00:00.000Z';
 
@@ -102,6 +103,11 @@ export function buildHistory(
     };
   }
   return { counter, events };
+}
+
+/** `time` is ISO 8601 with an offset. */
+export function buildEntry(amount: number, time: string): Entry {
+  return { amount, timestamp: Date.parse(time) };
 }
 
 export function buildCategory(overrides: Partial<Category> = {}): Category {

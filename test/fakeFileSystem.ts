@@ -4,7 +4,7 @@ import type {
   OutputFile,
 } from '../src/services/FileSystem';
 
-export interface SharedFile {
+interface SharedFile {
   fileName: string;
   mimeType: string;
   text: string;

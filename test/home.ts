@@ -1,9 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import type { TestInstance } from 'test-renderer';
-
-export function getCard(name: string): TestInstance {
-  return screen.getByRole('button', { name });
-}
+import { getButton } from './interactions';
 
 /** The names of Home's cards, from the top. */
 export function getCardNames(): string[] {
@@ -16,14 +12,5 @@ export function getCardNames(): string[] {
 
 /** Jest has no layout for a real swipe; the end-to-end tests perform one. */
 export async function swipeCard(name: string): Promise<void> {
-  await fireEvent(getCard(name), 'swipeableOpen');
-}
-
-export async function runCardAction(
-  name: string,
-  actionName: string,
-): Promise<void> {
-  await fireEvent(getCard(name), 'accessibilityAction', {
-    nativeEvent: { actionName },
-  });
+  await fireEvent(getButton(name), 'swipeableOpen');
 }

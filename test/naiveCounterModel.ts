@@ -37,7 +37,7 @@ function measureRuns(flags) {
 }
 
 /** The entries in time order, each with its `day`, `delta` and `valueAfter`. */
-export function evaluateEntries({ startValue, autoResetPeriod }, entries) {
+function evaluateEntries({ startValue, autoResetPeriod }, entries) {
   let value = startValue;
   let periodKey = null;
   return [...entries]

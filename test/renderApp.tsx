@@ -1,4 +1,4 @@
-import { act, render, userEvent } from '@testing-library/react-native';
+import { render } from '@testing-library/react-native';
 import { App } from '../App';
 import { createFakeAds, type AdMode, type FakeAds } from '../dev/FakeAdSlot';
 import { FakeDateTimePicker } from './FakeDateTimePicker';
@@ -14,7 +14,6 @@ export interface RenderAppOptions extends TestStoreOptions {
 
 export interface RenderedApp extends TestStore {
   ads: FakeAds;
-  user: ReturnType<typeof userEvent.setup>;
   /** Unmounts the app and renders it again on the same database and fakes. */
   relaunch: () => Promise<RenderedApp>;
 }
@@ -27,7 +26,6 @@ async function mountApp(
   return {
     ...testStore,
     ads,
-    user: userEvent.setup(),
     async relaunch() {
       await unmount();
       return mountApp(await testStore.relaunch(), ads);
@@ -51,7 +49,4 @@ export async function renderApp(
   return mountApp(testStore, ads);
 }
 
-/** Runs timers and animations for `milliseconds`. The fake `Clock` does not move. */
-export async function advanceTimers(milliseconds: number): Promise<void> {
-  await act(() => jest.advanceTimersByTimeAsync(milliseconds));
-}
+export { advanceTimers } from './interactions';

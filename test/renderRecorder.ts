@@ -17,7 +17,7 @@ interface Fiber {
 /** The flag that React sets on a fiber whose component was called. */
 const PERFORMED_WORK = 1;
 
-export interface RenderRecorder {
+interface RenderRecorder {
   /** For each component that rendered, the id of its counter, or null outside any counter. */
   ownerIds: Set<string | null>;
   /** The `onRender` callback of a `Profiler` around the app. */

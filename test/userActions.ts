@@ -91,7 +91,7 @@ const ACTIONS = {
 
 type ActionName = keyof typeof ACTIONS;
 
-export interface UserAction extends Omit<ActionArguments, 'counterId'> {
+interface UserAction extends Omit<ActionArguments, 'counterId'> {
   name: ActionName;
   counterIndex: number;
 }

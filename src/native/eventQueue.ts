@@ -2,7 +2,7 @@ import type { Unsubscribe } from '../services/Unsubscribe';
 
 type Handler<Value> = (value: Value) => void | Promise<void>;
 
-export interface EventQueue<Value> {
+interface EventQueue<Value> {
   /** Replaces the previous handler. */
   subscribe: (handler: Handler<Value>) => Unsubscribe;
   /** Resolves once a handler has subscribed and has handled `value`. */

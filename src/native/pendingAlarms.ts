@@ -4,7 +4,7 @@ import notifee, {
   type Notification,
 } from 'react-native-notify-kit';
 
-export interface PendingAlarm {
+interface PendingAlarm {
   notification: Notification;
   /** The first undelivered occurrence. It is in the past while Android delays the alarm. */
   timestamp: number;

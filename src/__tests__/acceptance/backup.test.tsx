@@ -1,11 +1,12 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { readStoredData } from '../../../test/backupHelpers';
-import { pickImportFile, pressButtons } from '../../../test/backupScreens';
+import { pickImportFile } from '../../../test/backupScreens';
 import {
   buildCategory,
   buildHistory,
   buildReminder,
 } from '../../../test/factories';
+import { pressButton } from '../../../test/interactions';
 import { renderApp, type RenderedApp } from '../../../test/renderApp';
 
 function renderAppWithData() {
@@ -29,24 +30,29 @@ function renderAppWithData() {
 
 async function swipeAndDelete(app: RenderedApp, name: string) {
   await fireEvent(screen.getByText(name), 'swipeableOpen');
-  await pressButtons(app, 'Delete');
+  await pressButton('Delete');
   await waitFor(() =>
-    expect(screen.queryByText(name, { hidden: true })).toBeNull(),
+    expect(screen.queryByText(name, { hidden: true })).not.toBeOnTheScreen(),
   );
 }
 
 it('check 10: export, delete all counters and Replace all brings every record back', async () => {
   const app = await renderAppWithData();
   const expectedData = await readStoredData(app);
-  await pressButtons(app, 'Settings', 'Export', 'Export backup');
+  await pressButton('Settings');
+  await pressButton('Export');
+  await pressButton('Export backup');
   await screen.findByText('Backup exported');
-  await pressButtons(app, 'Back', 'Back');
+  await pressButton('Back');
+  await pressButton('Back');
   await swipeAndDelete(app, 'Laps');
   await swipeAndDelete(app, 'Pages');
   await screen.findByText('No counters yet');
 
   await pickImportFile(app, app.fileSystem.sharedFiles[0]!.text);
-  await pressButtons(app, 'Replace all', 'Replace', 'Show my counters');
+  await pressButton('Replace all');
+  await pressButton('Replace');
+  await pressButton('Show my counters');
 
   expect(await screen.findByText('Laps')).toBeOnTheScreen();
   expect(screen.getByText('Pages')).toBeOnTheScreen();

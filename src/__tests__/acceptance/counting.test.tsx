@@ -1,19 +1,17 @@
 import { screen, within } from '@testing-library/react-native';
-import { pressButton, pressDialogButton } from '../../../test/counterDetail';
 import { buildCounter, buildReminder } from '../../../test/factories';
-import { getCard, getCardNames, swipeCard } from '../../../test/home';
+import { getCardNames, swipeCard } from '../../../test/home';
+import {
+  getButton,
+  pressButton,
+  pressDialogButton,
+} from '../../../test/interactions';
+import { readEvents } from '../../../test/readEvents';
 import { renderApp } from '../../../test/renderApp';
-import { MIN_POSITION } from '../../domain/countEvent';
-import type { Database } from '../../services/Database';
 import { readCounter, readCounters } from '../../storage/counterRepository';
-import { readEventsAfter } from '../../storage/eventRepository';
 import { readReminders } from '../../storage/reminderRepository';
 
 const NOW = '2027-01-08T12:00Z';
-
-function readEvents(database: Database, counterId: string) {
-  return readEventsAfter(database, counterId, MIN_POSITION, 10);
-}
 
 it('check 2: two taps with step 2.5 show "5 kg" and log two inc events', async () => {
   const counter = buildCounter({ name: 'Bench', step: 2.5, suffix: 'kg' });
@@ -35,7 +33,7 @@ it('check 3: a tap on a locked counter keeps the value and shows "Locked"', asyn
   await pressButton('Increase Water');
 
   expect(await screen.findByText('Locked')).toBeOnTheScreen();
-  expect(within(getCard('Water')).getByText('7')).toBeOnTheScreen();
+  expect(within(getButton('Water')).getByText('7')).toBeOnTheScreen();
   expect(await readCounter(database, counter.id)).toMatchObject({ value: 7 });
 });
 
@@ -48,7 +46,7 @@ it('check 4: a tap at the maximum keeps the value and logs no event', async () =
   expect(
     await screen.findByText('Already at the maximum of 10'),
   ).toBeOnTheScreen();
-  expect(within(getCard('Water')).getByText('10')).toBeOnTheScreen();
+  expect(within(getButton('Water')).getByText('10')).toBeOnTheScreen();
   expect(await readEvents(database, counter.id)).toEqual([]);
 });
 
@@ -86,7 +84,7 @@ it('check 6: a tap today extends a streak of 3 that was last active yesterday', 
 
   await pressButton('Increase Water');
 
-  expect(await within(getCard('Water')).findByText('4')).toBeOnTheScreen();
+  expect(await within(getButton('Water')).findByText('4')).toBeOnTheScreen();
   expect(await readCounter(database, counter.id)).toMatchObject({
     currentStreak: 4,
     longestStreak: 4,
@@ -100,7 +98,7 @@ it('check 7: a streak last active three days ago shows 0 and keeps its longest',
     longestStreak: 9,
   });
   await renderApp({ counters: [counter], now: NOW });
-  expect(getCard('Water')).not.toHaveAccessibilityValue({ text: /streak/ });
+  expect(getButton('Water')).not.toHaveAccessibilityValue({ text: /streak/ });
 
   await pressButton('Water');
 

@@ -3,7 +3,7 @@ import {
   fillField,
   pressButton,
   selectOption,
-} from '../../../test/counterDetail';
+} from '../../../test/interactions';
 import { renderApp, type RenderedApp } from '../../../test/renderApp';
 import { flushPromises } from '../../../test/testStore';
 import { addDays } from '../../domain/localDay';

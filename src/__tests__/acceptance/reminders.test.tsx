@@ -1,21 +1,26 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import { buildCounter } from '../../../test/factories';
 import { pickDateTime } from '../../../test/FakeDateTimePicker';
+import {
+  getButton,
+  pressButton,
+  selectOption,
+} from '../../../test/interactions';
 import { renderApp } from '../../../test/renderApp';
 
 it('check 8: a weekly reminder schedules two repeating notifications that open its counter', async () => {
-  const { user, notifier } = await renderApp({
+  const { notifier } = await renderApp({
     counters: [buildCounter({ name: 'Tea' }), buildCounter({ name: 'Water' })],
   });
-  await user.press(screen.getByRole('button', { name: 'Water' }));
-  await user.press(await screen.findByRole('button', { name: 'Add reminder' }));
+  await pressButton('Water');
+  await pressButton('Add reminder');
 
-  await user.press(screen.getByRole('radio', { name: 'Weekly' }));
-  await user.press(screen.getByRole('checkbox', { name: 'Monday' }));
-  await user.press(screen.getByRole('checkbox', { name: 'Wednesday' }));
-  await user.press(screen.getByRole('button', { name: 'Time' }));
+  await selectOption('Weekly');
+  await userEvent.press(screen.getByRole('checkbox', { name: 'Monday' }));
+  await userEvent.press(screen.getByRole('checkbox', { name: 'Wednesday' }));
+  await pressButton('Time');
   await pickDateTime('08:00');
-  await user.press(screen.getByRole('button', { name: 'Save reminder' }));
+  await pressButton('Save reminder');
 
   expect(await screen.findByText('Mon, Wed')).toBeOnTheScreen();
   expect(notifier.getTriggers()).toMatchObject([
@@ -29,7 +34,7 @@ it('check 8: a weekly reminder schedules two repeating notifications that open i
     },
   ]);
 
-  await user.press(screen.getByRole('button', { name: 'Back' }));
+  await pressButton('Back');
   expect(
     screen.queryByRole('heading', { name: 'Water' }),
   ).not.toBeOnTheScreen();
@@ -41,25 +46,23 @@ it('check 8: a weekly reminder schedules two repeating notifications that open i
 });
 
 it('check 9: with permission denied, a reminder is stored disabled and the settings banner shows', async () => {
-  const { user, store, notifier } = await renderApp({
+  const { store, notifier } = await renderApp({
     counters: [buildCounter()],
     beforeLaunch(services) {
       services.notifier.permission = 'undetermined';
       services.notifier.promptAnswer = 'denied';
     },
   });
-  await user.press(screen.getByRole('button', { name: 'Water' }));
-  await user.press(await screen.findByRole('button', { name: 'Add reminder' }));
+  await pressButton('Water');
+  await pressButton('Add reminder');
 
-  await user.press(screen.getByRole('button', { name: 'Save reminder' }));
+  await pressButton('Save reminder');
 
   expect(
     await screen.findByRole('switch', { name: /^Reminder at/ }),
   ).not.toBeChecked();
   expect(screen.getByText('Notifications are off')).toBeOnTheScreen();
-  expect(
-    screen.getByRole('button', { name: 'Open settings' }),
-  ).toBeOnTheScreen();
+  expect(getButton('Open settings')).toBeOnTheScreen();
   expect(store.getState().reminders).toMatchObject([{ enabled: false }]);
   expect(notifier.getTriggers()).toEqual([]);
 });

@@ -1,12 +1,11 @@
-import {
-  act,
-  fireEvent,
-  screen,
-  userEvent,
-  waitFor,
-} from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
 import { TextInput } from 'react-native';
+import {
+  advanceTimers,
+  fillField,
+  pressButton,
+} from '../../../test/interactions';
 import { renderComponent } from '../../../test/renderComponent';
 import { Button } from '../../components/Button';
 import { useActionMenu } from '../../components/dialog/useActionMenu';
@@ -50,10 +49,6 @@ function NoteForm() {
 
 const openNoteSheet: OpenDialogs = ({ showDialog }) =>
   showDialog({ title: 'Note', renderContent: () => <NoteForm /> });
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 /** Runs `openDialogs`, and returns a mock that receives its result. */
 async function renderDialogs(openDialogs: OpenDialogs) {
@@ -135,7 +130,7 @@ describe('a sheet with a discard guard', () => {
 
   it('keeps the typed text after Keep editing', async () => {
     await renderDialogs(openNoteSheet);
-    await userEvent.paste(screen.getByLabelText('Text'), 'Milk');
+    await fillField('Text', 'Milk');
 
     await pressButton('Close');
     await pressButton('Keep editing');
@@ -145,7 +140,7 @@ describe('a sheet with a discard guard', () => {
 
   it('asks before the back button discards typed text', async () => {
     await renderDialogs(openNoteSheet);
-    await userEvent.paste(screen.getByLabelText('Text'), 'Milk');
+    await fillField('Text', 'Milk');
 
     await fireEvent(screen.getByText('Note'), 'requestClose');
 
@@ -154,7 +149,7 @@ describe('a sheet with a discard guard', () => {
 
   it('closes after Discard', async () => {
     const onResult = await renderDialogs(openNoteSheet);
-    await userEvent.paste(screen.getByLabelText('Text'), 'Milk');
+    await fillField('Text', 'Milk');
 
     await pressButton('Close');
     await pressButton('Discard');
@@ -178,7 +173,7 @@ describe('a toast', () => {
     await renderComponent(<></>);
     await act(() => showToast({ kind: 'info', message: 'Locked' }));
 
-    await act(() => jest.advanceTimersByTimeAsync(3000));
+    await advanceTimers(3000);
 
     expect(screen.getByText('Locked', { hidden: true })).not.toBeVisible();
   });

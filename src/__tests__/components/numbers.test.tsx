@@ -1,4 +1,5 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { pressButton } from '../../../test/interactions';
 import { renderComponent } from '../../../test/renderComponent';
 import { AmountField } from '../../components/AmountField';
 import { AnimatedValue } from '../../components/AnimatedValue';
@@ -79,9 +80,7 @@ describe('AmountField', () => {
       />,
     );
 
-    await userEvent.press(
-      screen.getByRole('button', { name: 'Change sign of Amount' }),
-    );
+    await pressButton('Change sign of Amount');
 
     expect(onChangeText).toHaveBeenCalledWith(expectedText);
   });

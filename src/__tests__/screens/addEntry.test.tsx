@@ -1,20 +1,13 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { renderDetail } from '../../../test/counterApp';
+import { pickDateTime } from '../../../test/FakeDateTimePicker';
 import {
   fillField,
   pressButton,
-  renderDetail,
   selectOption,
-} from '../../../test/counterDetail';
-import { pickDateTime } from '../../../test/FakeDateTimePicker';
-import { MIN_POSITION } from '../../domain/countEvent';
-import { readEventsAfter } from '../../storage/eventRepository';
-
-function readEvents({
-  database,
-  counterId,
-}: Awaited<ReturnType<typeof renderDetail>>) {
-  return readEventsAfter(database, counterId, MIN_POSITION, 10);
-}
+} from '../../../test/interactions';
+import { readEvents } from '../../../test/readEvents';
+import { deleteCounter } from '../../state/counters';
 
 async function renderAddEntry(...parameters: Parameters<typeof renderDetail>) {
   const app = await renderDetail(...parameters);
@@ -36,7 +29,7 @@ it('logs one step now by default and returns to Detail', async () => {
   await pressButton('Save entry');
 
   expect(screen.getByLabelText('2.5 glasses')).toBeOnTheScreen();
-  expect(await readEvents(app)).toMatchObject([
+  expect(await readEvents(app.database, app.counterId)).toMatchObject([
     { delta: 2.5, timestamp: app.clock.getTimestamp() },
   ]);
 });
@@ -48,7 +41,9 @@ it('logs a decrease after the sign toggle', async () => {
   await pressButton('Change sign of Amount');
   await pressButton('Save entry');
 
-  expect(await readEvents(app)).toMatchObject([{ kind: 'dec', delta: -3 }]);
+  expect(await readEvents(app.database, app.counterId)).toMatchObject([
+    { kind: 'dec', delta: -3 },
+  ]);
 });
 
 it('reads the picked day and time in the local time zone', async () => {
@@ -57,7 +52,7 @@ it('reads the picked day and time in the local time zone', async () => {
   await pickEarlierTime('2027-01-05', '08:00');
   await pressButton('Save entry');
 
-  expect(await readEvents(app)).toMatchObject([
+  expect(await readEvents(app.database, app.counterId)).toMatchObject([
     { localDay: '2027-01-05', timestamp: Date.parse('2027-01-04T23:00Z') },
   ]);
 });
@@ -74,7 +69,7 @@ describe('when the day starts at 03:00', () => {
     ).toBeOnTheScreen();
     await pressButton('Save entry');
 
-    expect(await readEvents(app)).toMatchObject([
+    expect(await readEvents(app.database, app.counterId)).toMatchObject([
       { localDay: '2027-01-04', timestamp: Date.parse('2027-01-05T01:00Z') },
     ]);
   });
@@ -85,7 +80,9 @@ describe('when the day starts at 03:00', () => {
     await pressButton('Tuesday 5 January, not counted');
     await pressButton('Save entry');
 
-    expect(await readEvents(app)).toMatchObject([{ localDay: '2027-01-05' }]);
+    expect(await readEvents(app.database, app.counterId)).toMatchObject([
+      { localDay: '2027-01-05' },
+    ]);
   });
 });
 
@@ -100,7 +97,7 @@ it.each([
   await pressButton('Save entry');
 
   expect(screen.getByHintText(expectedError)).toHaveDisplayValue(text);
-  expect(await readEvents(app)).toEqual([]);
+  expect(await readEvents(app.database, app.counterId)).toEqual([]);
 });
 
 it('rejects a time in the future', async () => {
@@ -112,7 +109,7 @@ it('rejects a time in the future', async () => {
   expect(
     screen.getByText('That time is still in the future'),
   ).toBeOnTheScreen();
-  expect(await readEvents(app)).toEqual([]);
+  expect(await readEvents(app.database, app.counterId)).toEqual([]);
 });
 
 it('logs one entry for a double press on Save', async () => {
@@ -122,7 +119,7 @@ it('logs one entry for a double press on Save', async () => {
   await pressButton('Save entry', 2);
   await screen.findByText('Entry added');
 
-  expect(await readEvents(app)).toHaveLength(1);
+  expect(await readEvents(app.database, app.counterId)).toHaveLength(1);
 });
 
 it('keeps the typed amount after a failed write', async () => {
@@ -151,4 +148,12 @@ it('closes without a question when nothing was edited', async () => {
   await pressButton('Cancel');
 
   expect(screen.queryByLabelText('Amount')).not.toBeOnTheScreen();
+});
+
+it('closes when its counter is deleted', async () => {
+  const { store, counterId } = await renderAddEntry();
+
+  await act(() => deleteCounter(store, counterId));
+
+  expect(await screen.findByText('No counters yet')).toBeOnTheScreen();
 });

@@ -1,13 +1,14 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { readFixture, readStoredData } from '../../../test/backupHelpers';
-import { pickImportFile, pressButtons } from '../../../test/backupScreens';
+import { pickImportFile } from '../../../test/backupScreens';
 import { buildHistory } from '../../../test/factories';
-import { buildHabitsCsv, buildZip } from '../../../test/loopExport';
 import {
   advanceTimers,
-  renderApp,
-  type RenderedApp,
-} from '../../../test/renderApp';
+  findButton,
+  pressButton,
+} from '../../../test/interactions';
+import { buildHabitsCsv, buildZip } from '../../../test/loopExport';
+import { renderApp, type RenderedApp } from '../../../test/renderApp';
 
 const BACKUP_TEXT = readFixture('backup-v1.json');
 
@@ -28,7 +29,9 @@ function lockStorage({ store }: RenderedApp) {
   void store.storage.runExclusive(() => unlocked);
   return async () => {
     await act(unlock);
-    await waitFor(() => expect(screen.queryByRole('progressbar')).toBeNull());
+    await waitFor(() =>
+      expect(screen.queryByRole('progressbar')).not.toBeOnTheScreen(),
+    );
   };
 }
 
@@ -36,7 +39,9 @@ describe('Export', () => {
   it('shares a dated CSV file for spreadsheets', async () => {
     const app = await renderAppWithCounter();
 
-    await pressButtons(app, 'Settings', 'Export', 'Export for spreadsheets');
+    await pressButton('Settings');
+    await pressButton('Export');
+    await pressButton('Export for spreadsheets');
 
     expect(await screen.findByText('Spreadsheet exported')).toBeOnTheScreen();
     expect(app.fileSystem.sharedFiles).toMatchObject([
@@ -48,31 +53,39 @@ describe('Export', () => {
     const app = await renderAppWithCounter();
     app.fileSystem.shouldDismissShareSheet = true;
 
-    await pressButtons(app, 'Settings', 'Export', 'Export backup');
+    await pressButton('Settings');
+    await pressButton('Export');
+    await pressButton('Export backup');
 
     await waitFor(() => expect(app.fileSystem.sharedFiles).toHaveLength(1));
-    expect(screen.queryByText(/Backup exported|Couldn’t export/)).toBeNull();
+    expect(
+      screen.queryByText(/Backup exported|Couldn’t export/),
+    ).not.toBeOnTheScreen();
   });
 
   it('shows a failed write', async () => {
     const app = await renderAppWithCounter();
     app.fileSystem.shouldFailWrites = true;
 
-    await pressButtons(app, 'Settings', 'Export', 'Export backup');
+    await pressButton('Settings');
+    await pressButton('Export');
+    await pressButton('Export backup');
 
     expect(await screen.findByText('Couldn’t export')).toBeOnTheScreen();
   });
 
   it('shares nothing after Cancel', async () => {
     const app = await renderAppWithCounter();
-    await pressButtons(app, 'Settings', 'Export');
+    await pressButton('Settings');
+    await pressButton('Export');
     const unlockStorage = lockStorage(app);
 
-    await pressButtons(app, 'Export backup', 'Cancel');
+    await pressButton('Export backup');
+    await pressButton('Cancel');
     await unlockStorage();
 
     expect(app.fileSystem.sharedFiles).toEqual([]);
-    expect(screen.queryByText('Couldn’t export')).toBeNull();
+    expect(screen.queryByText('Couldn’t export')).not.toBeOnTheScreen();
   });
 });
 
@@ -97,7 +110,7 @@ describe('Import', () => {
     const app = await renderAppWithCounter();
     await pickImportFile(app, BACKUP_TEXT);
 
-    await pressButtons(app, 'Replace all');
+    await pressButton('Replace all');
 
     expect(
       await screen.findByText(/You’ll lose .*: 1 counter, 2 entries\./),
@@ -109,7 +122,8 @@ describe('Import', () => {
     const expectedData = await readStoredData(app);
     await pickImportFile(app, BACKUP_TEXT);
 
-    await pressButtons(app, 'Replace all', 'Cancel');
+    await pressButton('Replace all');
+    await pressButton('Cancel');
     await advanceTimers(1000);
 
     expect(await readStoredData(app)).toEqual(expectedData);
@@ -119,7 +133,7 @@ describe('Import', () => {
     const app = await renderAppWithCounter();
     await pickImportFile(app, BACKUP_TEXT);
 
-    await pressButtons(app, 'Merge');
+    await pressButton('Merge');
 
     expect(
       await screen.findByText('Added: 3 counters, 11 entries.'),
@@ -132,7 +146,8 @@ describe('Import', () => {
     await pickImportFile(app, BACKUP_TEXT);
     const unlockStorage = lockStorage(app);
 
-    await pressButtons(app, 'Merge', 'Cancel');
+    await pressButton('Merge');
+    await pressButton('Cancel');
     await unlockStorage();
 
     expect(await readStoredData(app)).toEqual(expectedData);
@@ -141,12 +156,12 @@ describe('Import', () => {
   it('lets the user try again after a failed write', async () => {
     const app = await renderAppWithCounter();
     await pickImportFile(app, BACKUP_TEXT);
-    await screen.findByRole('button', { name: 'Merge' });
+    await findButton('Merge');
     app.database.failWrite();
-    await pressButtons(app, 'Merge');
+    await pressButton('Merge');
     await screen.findByText('Couldn’t import');
 
-    await pressButtons(app, 'Merge');
+    await pressButton('Merge');
 
     expect(await screen.findByText('Import complete')).toBeOnTheScreen();
   });
@@ -161,6 +176,7 @@ describe('Import', () => {
         'The value of counters[1].step is missing or invalid.',
       ),
     ).toBeOnTheScreen();
+    expect(screen.getByText('File not recognised')).toBeOnTheScreen();
   });
 
   it('asks for an update when the backup is from a newer version', async () => {
@@ -171,7 +187,7 @@ describe('Import', () => {
     expect(await screen.findByText('Update Fivebar')).toBeOnTheScreen();
   });
 
-  it('does not blame the file for a failed read', async () => {
+  it('shows a failed read', async () => {
     const app = await renderAppWithCounter();
     app.fileSystem.shouldFailReads = true;
 
@@ -186,11 +202,10 @@ describe('Import from other apps', () => {
     const app = await renderApp({ isPro: true });
     await pickImportFile(app, 'Tea, green,1767268800000\n');
 
-    await pressButtons(app, 'Merge', 'Show my counters');
+    await pressButton('Merge');
+    await pressButton('Show my counters');
 
-    expect(
-      await screen.findByRole('button', { name: 'Increase Tea, green' }),
-    ).toBeOnTheScreen();
+    expect(await findButton('Increase Tea, green')).toBeOnTheScreen();
     expect(await readStoredData(app)).toMatchObject({
       counters: [{ name: 'Tea, green', value: 1 }],
       events: [{ timestamp: Date.parse('2026-01-01T12:00Z') }],
@@ -214,7 +229,9 @@ describe('Import from other apps', () => {
 
     await pickImportFile(app, 'Tea,1767268800000\n');
 
-    await screen.findByRole('button', { name: 'Merge' });
-    expect(screen.queryByRole('button', { name: 'Replace all' })).toBeNull();
+    await findButton('Merge');
+    expect(
+      screen.queryByRole('button', { name: 'Replace all' }),
+    ).not.toBeOnTheScreen();
   });
 });

@@ -1,28 +1,17 @@
-import {
-  fireEvent,
-  screen,
-  userEvent,
-  waitFor,
-} from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { buildCategory, buildCounter } from '../../../test/factories';
 import {
   advanceTimers,
-  renderApp,
-  type RenderAppOptions,
-} from '../../../test/renderApp';
+  fillField,
+  getButton,
+  pressButton,
+  runAccessibilityAction,
+  selectOption,
+} from '../../../test/interactions';
+import { renderApp, type RenderAppOptions } from '../../../test/renderApp';
 
 const health = buildCategory({ name: 'Health', sortOrder: 0 });
 const fitness = buildCategory({ name: 'Fitness', sortOrder: 1 });
-
-const getButton = (name: string) => screen.getByRole('button', { name });
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
-async function enterName(name: string) {
-  await userEvent.paste(await screen.findByLabelText('Category name'), name);
-}
 
 describe('the Categories screen', () => {
   async function openCategories(options?: RenderAppOptions) {
@@ -40,7 +29,7 @@ describe('the Categories screen', () => {
 
   async function addCategory(name: string) {
     await pressButton('New category');
-    await enterName(name);
+    await fillField('Category name', name);
     await pressButton('Add');
   }
 
@@ -110,7 +99,7 @@ describe('the Categories screen', () => {
     await openCategories();
 
     await pressButton('Health');
-    await enterName('Body');
+    await fillField('Category name', 'Body');
     await pressButton('Save');
 
     await waitFor(() => expect(getListedNames()).toEqual(['Body', 'Fitness']));
@@ -138,9 +127,7 @@ describe('the Categories screen', () => {
   ])('moves %s with the accessibility action %s', async (name, actionName) => {
     await openCategories();
 
-    await fireEvent(getButton(name), 'accessibilityAction', {
-      nativeEvent: { actionName },
-    });
+    await runAccessibilityAction(getButton(name), actionName);
 
     expect(getListedNames()).toEqual(['Fitness', 'Health']);
   });
@@ -153,10 +140,6 @@ describe('the Category row of the counter editor', () => {
     await pressButton('Category');
   }
 
-  async function chooseCategory(name: string) {
-    await userEvent.press(screen.getByRole('radio', { name }));
-  }
-
   async function expectSelection(text: string) {
     await waitFor(() =>
       expect(getButton('Category')).toHaveAccessibilityValue({ text }),
@@ -166,7 +149,7 @@ describe('the Category row of the counter editor', () => {
   it('selects an existing category', async () => {
     await openPicker();
 
-    await chooseCategory('Fitness');
+    await selectOption('Fitness');
 
     await expectSelection('Fitness');
   });
@@ -175,7 +158,7 @@ describe('the Category row of the counter editor', () => {
     await openPicker();
 
     await pressButton('New category');
-    await enterName('Books');
+    await fillField('Category name', 'Books');
     await pressButton('Add');
 
     await expectSelection('Books');
@@ -183,11 +166,11 @@ describe('the Category row of the counter editor', () => {
 
   it('clears the selection with None', async () => {
     await openPicker();
-    await chooseCategory('Fitness');
+    await selectOption('Fitness');
     await expectSelection('Fitness');
 
     await pressButton('Category');
-    await chooseCategory('None');
+    await selectOption('None');
 
     await expectSelection('None');
   });

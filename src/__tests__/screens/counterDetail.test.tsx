@@ -1,12 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { getDotNames, renderDetail } from '../../../test/counterApp';
 import {
+  advanceTimers,
   fillField,
-  getDotNames,
+  findButton,
+  getButton,
   pressButton,
   pressDialogButton,
-  renderDetail,
-} from '../../../test/counterDetail';
-import { advanceTimers } from '../../../test/renderApp';
+} from '../../../test/interactions';
 import type { Goal } from '../../domain/goal';
 
 const TODAY = '2027-01-08';
@@ -94,7 +95,7 @@ describe('the streak panel', () => {
   it('matches the final value after fast taps with slow writes', async () => {
     const { database } = await renderDetail({ goal: EIGHT_A_DAY });
     database.writeDelay = 200;
-    const button = screen.getByRole('button', { name: 'Increase Water' });
+    const button = getButton('Increase Water');
 
     for (let index = 0; index < 8; index++) {
       await fireEvent.press(button);
@@ -136,7 +137,7 @@ describe('Undo', () => {
   it('is disabled when nothing was recorded today', async () => {
     await renderDetail({}, { deltaByDay: THREE_DAY_STREAK });
 
-    expect(screen.getByRole('button', { name: 'Undo' })).toBeDisabled();
+    expect(getButton('Undo')).toBeDisabled();
   });
 
   it('removes one entry for each press until none is left', async () => {
@@ -146,7 +147,7 @@ describe('Undo', () => {
     await pressButton('Undo', 2);
 
     expect(screen.getByLabelText('5 glasses')).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Undo' })).toBeDisabled();
+    expect(getButton('Undo')).toBeDisabled();
   });
 
   it('restores the current and the longest streak', async () => {
@@ -244,9 +245,7 @@ describe('the lock', () => {
 
     await pressButton('More actions');
 
-    expect(
-      await screen.findByRole('button', { name: 'Reset to start value' }),
-    ).toBeDisabled();
+    expect(await findButton('Reset to start value')).toBeDisabled();
   });
 });
 
@@ -282,9 +281,7 @@ describe('the menu', () => {
 
     await chooseMenuAction('Archive');
 
-    expect(
-      await screen.findByRole('button', { name: 'Restore purchase' }),
-    ).toBeOnTheScreen();
+    expect(await findButton('Restore purchase')).toBeOnTheScreen();
   });
 
   it('deletes the counter after confirmation and returns to Home', async () => {

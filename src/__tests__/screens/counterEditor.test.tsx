@@ -1,19 +1,17 @@
-import { act, screen, userEvent, within } from '@testing-library/react-native';
-import {
-  fillField,
-  pressButton,
-  pressDialogButton,
-  renderDetail,
-  selectOption,
-} from '../../../test/counterDetail';
+import { act, screen, within } from '@testing-library/react-native';
+import { renderDetail } from '../../../test/counterApp';
 import { buildCounter, buildCounterFields } from '../../../test/factories';
 import { getCardNames } from '../../../test/home';
 import {
   advanceTimers,
-  renderApp,
-  type RenderAppOptions,
-} from '../../../test/renderApp';
-import { editCounter } from '../../state/counters';
+  fillField,
+  pressButton,
+  pressDialogButton,
+  selectOption,
+  toggleSwitch,
+} from '../../../test/interactions';
+import { renderApp, type RenderAppOptions } from '../../../test/renderApp';
+import { deleteCounter, editCounter } from '../../state/counters';
 import { readCounters } from '../../storage/counterRepository';
 
 async function openNewCounter(options?: RenderAppOptions) {
@@ -58,7 +56,7 @@ describe('creating a counter', () => {
     await pressButton('Minimum, maximum and lock');
     await fillField('Minimum', '10');
     await fillField('Maximum', '200');
-    await userEvent.press(screen.getByRole('switch', { name: 'Lock' }));
+    await toggleSwitch('Lock');
     await pressButton('Save');
 
     expect(await readCounters(database)).toMatchObject([
@@ -118,7 +116,7 @@ describe('creating a counter', () => {
     await fillField('Step', '2.5');
     await fillField('Unit', 'kg');
 
-    const queryOptions = { includeHiddenElements: true };
+    const queryOptions = { hidden: true };
     const preview = within(screen.getByTestId('counter-preview', queryOptions));
     expect(preview.getByText('Bench press', queryOptions)).toBeOnTheScreen();
     expect(preview.getByLabelText('20 kg', queryOptions)).toBeOnTheScreen();
@@ -150,7 +148,7 @@ describe('creating a counter', () => {
 });
 
 describe('editing a counter', () => {
-  it('leaves the value alone when the start value changes', async () => {
+  it('keeps the value when the start value changes', async () => {
     const { database } = await openExistingCounter({ value: 5 });
 
     await fillField('Start value', '100');
@@ -189,7 +187,7 @@ describe('editing a counter', () => {
     const { database } = await openExistingCounter({ locked: true });
 
     await pressButton('Minimum, maximum and lock');
-    await userEvent.press(screen.getByRole('switch', { name: 'Lock' }));
+    await toggleSwitch('Lock');
     await pressButton('Save');
 
     expect(await readCounters(database)).toMatchObject([{ locked: false }]);
@@ -318,4 +316,12 @@ describe('Cancel', () => {
 
     expect(await screen.findByText('No counters yet')).toBeOnTheScreen();
   });
+});
+
+it('closes when its counter is deleted', async () => {
+  const { store, counterId } = await openExistingCounter();
+
+  await act(() => deleteCounter(store, counterId));
+
+  expect(await screen.findByText('No counters yet')).toBeOnTheScreen();
 });

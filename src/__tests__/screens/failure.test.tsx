@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildCounter } from '../../../test/factories';
+import { findButton, pressButton } from '../../../test/interactions';
 import { renderApp } from '../../../test/renderApp';
 import { SCHEMA_VERSION } from '../../storage/migrations/migrateDatabase';
 
@@ -26,13 +27,11 @@ it('replaces the launch screen with a message when the database will not open', 
 });
 
 it('shows the counters when Retry opens the database', async () => {
-  const { user } = await renderApp({ counters, beforeLaunch: failFirstOpen });
+  await renderApp({ counters, beforeLaunch: failFirstOpen });
 
-  await user.press(screen.getByRole('button', { name: 'Retry' }));
+  await pressButton('Retry');
 
-  expect(
-    await screen.findByRole('button', { name: 'Increase Water' }),
-  ).toBeOnTheScreen();
+  expect(await findButton('Increase Water')).toBeOnTheScreen();
 });
 
 it('asks for an update when a newer release wrote the database', async () => {
@@ -42,12 +41,12 @@ it('asks for an update when a newer release wrote the database', async () => {
 });
 
 it('never erases a newer database', async () => {
-  const { user, database } = await renderApp({
+  const { database } = await renderApp({
     counters,
     beforeLaunch: setNewerVersion,
   });
 
-  await user.press(screen.getByRole('button', { name: 'Retry' }));
+  await pressButton('Retry');
 
   expect(await database.execute('SELECT name FROM counters')).toEqual([
     { name: 'Water' },
@@ -59,7 +58,7 @@ it('recovers from a render error on Retry', async () => {
   const AdSlot = jest.fn(() => {
     throw new Error('AdSlot failed to render');
   });
-  const { user } = await renderApp({
+  await renderApp({
     counters,
     beforeLaunch: services => {
       services.AdSlot = AdSlot;
@@ -68,9 +67,7 @@ it('recovers from a render error on Retry', async () => {
   expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
   AdSlot.mockImplementation(() => null);
 
-  await user.press(screen.getByRole('button', { name: 'Retry' }));
+  await pressButton('Retry');
 
-  expect(
-    await screen.findByRole('button', { name: 'Increase Water' }),
-  ).toBeOnTheScreen();
+  expect(await findButton('Increase Water')).toBeOnTheScreen();
 });

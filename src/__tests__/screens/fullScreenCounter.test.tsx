@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { pressButton, renderDetail } from '../../../test/counterDetail';
+import { renderDetail } from '../../../test/counterApp';
+import { getButton, pressButton } from '../../../test/interactions';
 
 const SURFACE_TARGET = 1;
 const OTHER_TARGET = 2;
@@ -15,16 +16,12 @@ async function renderFullScreen(
 
 /** Lifts one finger at `pageY` while other fingers stay on `remainingTargets`. */
 async function liftFinger(pageY: number, remainingTargets: number[]) {
-  await fireEvent(
-    screen.getByRole('button', { name: 'Increase Water' }),
-    'touchEnd',
-    {
-      nativeEvent: {
-        changedTouches: [{ target: SURFACE_TARGET, pageY }],
-        touches: remainingTargets.map(target => ({ target })),
-      },
+  await fireEvent(getButton('Increase Water'), 'touchEnd', {
+    nativeEvent: {
+      changedTouches: [{ target: SURFACE_TARGET, pageY }],
+      touches: remainingTargets.map(target => ({ target })),
     },
-  );
+  });
 }
 
 it('counts each tap with a haptic tick', async () => {
@@ -36,7 +33,7 @@ it('counts each tap with a haptic tick', async () => {
   expect(haptics.playedPatterns).toEqual(['tick', 'tick']);
 });
 
-it.each(['Decrease Water', 'Undo'])('takes a tap back on "%s"', async name => {
+it.each(['Decrease Water', 'Undo'])('reverts a tap on "%s"', async name => {
   await renderFullScreen();
   await pressButton('Increase Water', 3);
 
@@ -83,7 +80,7 @@ describe('a lifted finger', () => {
 
   it('does not count over the footer', async () => {
     const { haptics } = await renderFullScreen();
-    const footer = screen.getByRole('button', { name: 'Undo' }).parent!.parent!;
+    const footer = getButton('Undo').parent!.parent!;
     await fireEvent(footer, 'layout', {
       nativeEvent: { layout: { y: FOOTER_TOP } },
     });

@@ -1,21 +1,16 @@
-import { screen, within } from '@testing-library/react-native';
+import { screen, userEvent, within } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
-import { pressButton } from '../../../test/counterDetail';
-import { buildCounter, buildHistory } from '../../../test/factories';
-import { getCard } from '../../../test/home';
-import { advanceTimers, renderApp } from '../../../test/renderApp';
-import type { Counter } from '../../domain/counter';
+import { renderCounterApp } from '../../../test/counterApp';
+import { buildCounter } from '../../../test/factories';
+import {
+  advanceTimers,
+  getButton,
+  pressButton,
+} from '../../../test/interactions';
+import { renderApp } from '../../../test/renderApp';
 
 const WRITE_FAILED =
   'Couldn’t save. Check your phone’s free space and try again.';
-
-function renderCard(overrides: Partial<Counter> = {}, deltaByDay = {}) {
-  const { counter, events } = buildHistory(
-    { suffix: 'glasses', ...overrides },
-    deltaByDay,
-  );
-  return renderApp({ counters: [counter], events });
-}
 
 function getAnnouncements() {
   return jest
@@ -29,7 +24,7 @@ beforeEach(() => {
 
 describe('counting on a card', () => {
   it('subtracts the step on −', async () => {
-    await renderCard({ value: 1, step: 2.5 });
+    await renderCounterApp({ value: 1, step: 2.5 });
 
     await pressButton('Decrease Water');
 
@@ -37,7 +32,7 @@ describe('counting on a card', () => {
   });
 
   it('plays a haptic tick for a tap', async () => {
-    const { haptics } = await renderCard();
+    const { haptics } = await renderCounterApp();
 
     await pressButton('Increase Water');
 
@@ -45,7 +40,7 @@ describe('counting on a card', () => {
   });
 
   it('announces the new value', async () => {
-    await renderCard({ value: 2 });
+    await renderCounterApp({ value: 2 });
 
     await pressButton('Increase Water');
 
@@ -53,18 +48,15 @@ describe('counting on a card', () => {
   });
 
   it('counts a long press on + as one tap', async () => {
-    const { user } = await renderCard({ value: 2 });
+    await renderCounterApp({ value: 2 });
 
-    await user.longPress(
-      screen.getByRole('button', { name: 'Increase Water' }),
-      { duration: 1500 },
-    );
+    await userEvent.longPress(getButton('Increase Water'), { duration: 1500 });
 
     expect(await screen.findByLabelText('3 glasses')).toBeOnTheScreen();
   });
 
   it('counts every tap when the taps are faster than the writes', async () => {
-    const { database } = await renderCard();
+    const { database } = await renderCounterApp();
     database.writeDelay = 200;
 
     await pressButton('Increase Water', 20);
@@ -73,7 +65,7 @@ describe('counting on a card', () => {
   });
 
   it('shows 9 and one error toast when write 4 of 10 fails', async () => {
-    const { database } = await renderCard();
+    const { database } = await renderCounterApp();
     database.failWrite(4);
 
     await pressButton('Increase Water', 10);
@@ -95,44 +87,44 @@ describe('the caption', () => {
     ['Last counted 2 Jan', { '2027-01-02': -1 }],
     ['Last counted 2 Jan 2026', { '2026-01-02': 1 }],
   ])('is "%s" after the history %j', async (expectedCaption, deltaByDay) => {
-    await renderCard({}, deltaByDay);
+    await renderCounterApp({}, { deltaByDay });
 
     expect(
-      within(getCard('Water')).getByText(expectedCaption),
+      within(getButton('Water')).getByText(expectedCaption),
     ).toBeOnTheScreen();
   });
 
   it('shows the net of the goal’s period', async () => {
-    await renderCard(
+    await renderCounterApp(
       { goal: { kind: 'atLeast', amount: 3, period: 'week' } },
-      { '2027-01-01': 5, '2027-01-04': 1, '2027-01-06': 1 },
+      { deltaByDay: { '2027-01-01': 5, '2027-01-04': 1, '2027-01-06': 1 } },
     );
 
     expect(screen.getByText('2 of 3 this week')).toBeOnTheScreen();
   });
 
   it('marks a goal as reached at the tap that reaches it', async () => {
-    await renderCard(
+    await renderCounterApp(
       { goal: { kind: 'atLeast', amount: 8, period: 'day' } },
-      { '2027-01-08': 7 },
+      { deltaByDay: { '2027-01-08': 7 } },
     );
 
     await pressButton('Increase Water');
 
-    expect(getCard('Water')).toHaveAccessibilityValue({
+    expect(getButton('Water')).toHaveAccessibilityValue({
       text: /8 of 8 today, Goal reached$/,
     });
   });
 
   it('marks a limit as exceeded at the tap that passes it', async () => {
-    await renderCard(
+    await renderCounterApp(
       { goal: { kind: 'atMost', amount: 2, period: 'day' } },
-      { '2027-01-08': 2 },
+      { deltaByDay: { '2027-01-08': 2 } },
     );
 
     await pressButton('Increase Water');
 
-    expect(getCard('Water')).toHaveAccessibilityValue({
+    expect(getButton('Water')).toHaveAccessibilityValue({
       text: /3 today, limit 2, Over the limit$/,
     });
   });
@@ -140,9 +132,12 @@ describe('the caption', () => {
 
 describe('the card body', () => {
   it('gives a screen reader the value, lock, streak and caption', async () => {
-    await renderCard({ locked: true }, { '2027-01-07': 4, '2027-01-08': 3 });
+    await renderCounterApp(
+      { locked: true },
+      { deltaByDay: { '2027-01-07': 4, '2027-01-08': 3 } },
+    );
 
-    expect(getCard('Water')).toHaveAccessibilityValue({
+    expect(getButton('Water')).toHaveAccessibilityValue({
       text: '7 glasses, Locked, 2-day streak, +3 today',
     });
   });
@@ -157,11 +152,11 @@ describe('the card body', () => {
       counters: [counter],
       now: '2027-05-20T23:59Z',
     });
-    expect(within(getCard('Water')).getByText('5')).toBeOnTheScreen();
+    expect(within(getButton('Water')).getByText('5')).toBeOnTheScreen();
 
     clock.setTime('2027-05-21T00:00Z');
     await advanceTimers(60_000);
 
-    expect(within(getCard('Water')).queryByText('5')).not.toBeOnTheScreen();
+    expect(within(getButton('Water')).queryByText('5')).not.toBeOnTheScreen();
   });
 });

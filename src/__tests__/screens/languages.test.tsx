@@ -1,10 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { buildCounter, buildReminder } from '../../../test/factories';
 import {
   fillField,
   pressButton,
   selectOption,
-} from '../../../test/counterDetail';
-import { buildCounter, buildReminder } from '../../../test/factories';
+} from '../../../test/interactions';
 import { renderApp } from '../../../test/renderApp';
 import type { Counter } from '../../domain/counter';
 import { isolateText } from '../../i18n/bidi';

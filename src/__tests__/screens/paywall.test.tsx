@@ -1,8 +1,9 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import { buildCounters } from '../../../test/factories';
+import { findButton, getButton, pressButton } from '../../../test/interactions';
 import { renderApp } from '../../../test/renderApp';
 
-const BUY = { name: 'Buy for €4.99' };
+const BUY_LABEL = 'Buy for €4.99';
 
 function createPendingPromise() {
   return new Promise(() => {});
@@ -10,8 +11,8 @@ function createPendingPromise() {
 
 async function openPaywall(options = {}) {
   const app = await renderApp(options);
-  await app.user.press(screen.getByRole('button', { name: 'Settings' }));
-  await app.user.press(screen.getByRole('button', { name: 'Upgrade to Pro' }));
+  await pressButton('Settings');
+  await pressButton('Upgrade to Pro');
   return app;
 }
 
@@ -23,9 +24,7 @@ describe('the Paywall', () => {
       },
     });
 
-    expect(
-      screen.getByRole('button', { name: 'Getting the price…' }),
-    ).toBeBusy();
+    expect(getButton('Getting the price…')).toBeBusy();
   });
 
   it('says that an unreachable store is unavailable', async () => {
@@ -37,14 +36,14 @@ describe('the Paywall', () => {
   });
 
   it('loads the price on Retry', async () => {
-    const { user, billing } = await openPaywall({
+    const { billing } = await openPaywall({
       billing: { isOffline: true },
     });
     billing.isOffline = false;
 
-    await user.press(await screen.findByRole('button', { name: 'Retry' }));
+    await pressButton('Retry');
 
-    expect(await screen.findByRole('button', BUY)).toBeOnTheScreen();
+    expect(await findButton(BUY_LABEL)).toBeOnTheScreen();
   });
 
   it.each([
@@ -55,11 +54,11 @@ describe('the Paywall', () => {
   ])(
     'shows the purchase result %s as "%s"',
     async (purchaseResult, message, isPro) => {
-      const { user, store } = await openPaywall({
+      const { store } = await openPaywall({
         billing: { purchaseResult },
       });
 
-      await user.press(await screen.findByRole('button', BUY));
+      await pressButton(BUY_LABEL);
 
       expect(await screen.findByText(message)).toBeOnTheScreen();
       expect(store.getState().entitlement.isPro).toBe(isPro);
@@ -67,10 +66,10 @@ describe('the Paywall', () => {
   );
 
   it('turns Pro on when the store confirms a pending purchase', async () => {
-    const { user, billing } = await openPaywall({
+    const { billing } = await openPaywall({
       billing: { purchaseResult: 'pending' },
     });
-    await user.press(await screen.findByRole('button', BUY));
+    await pressButton(BUY_LABEL);
 
     await act(() => billing.approvePurchase());
 
@@ -78,20 +77,18 @@ describe('the Paywall', () => {
   });
 
   it('starts one purchase when Buy is pressed twice', async () => {
-    const { user, billing } = await openPaywall();
+    const { billing } = await openPaywall();
     billing.buy = jest.fn(createPendingPromise);
-    const buyButton = await screen.findByRole('button', BUY);
 
-    await user.press(buyButton);
-    await user.press(buyButton);
+    await pressButton(BUY_LABEL, 2);
 
     expect(billing.buy).toHaveBeenCalledTimes(1);
   });
 
   it('says when Restore finds no purchase', async () => {
-    const { user } = await openPaywall();
+    await openPaywall();
 
-    await user.press(screen.getByRole('button', { name: 'Restore purchase' }));
+    await pressButton('Restore purchase');
 
     expect(await screen.findByText('No purchase found')).toBeOnTheScreen();
   });
@@ -106,10 +103,10 @@ describe('after a refund with 8 counters', () => {
   }
 
   it('all 8 still count', async () => {
-    const { user, store } = await renderRefundedApp();
+    const { store } = await renderRefundedApp();
 
     for (const button of screen.getAllByRole('button', { name: /^Increase/ })) {
-      await user.press(button);
+      await userEvent.press(button);
     }
 
     expect(
@@ -118,24 +115,24 @@ describe('after a refund with 8 counters', () => {
   });
 
   it('a ninth opens the Paywall', async () => {
-    const { user } = await renderRefundedApp();
+    await renderRefundedApp();
 
-    await user.press(screen.getByRole('button', { name: 'New counter' }));
+    await pressButton('New counter');
 
-    expect(await screen.findByRole('button', BUY)).toBeOnTheScreen();
+    expect(await findButton(BUY_LABEL)).toBeOnTheScreen();
   });
 });
 
 describe('the ad slot', () => {
   it('opens the Paywall from the bundled banner', async () => {
-    const { user } = await renderApp({
+    await renderApp({
       counters: buildCounters(1),
       adMode: 'release',
     });
 
-    await user.press(screen.getByRole('button', { name: 'Ad: Fivebar Pro' }));
+    await pressButton('Ad: Fivebar Pro');
 
-    expect(await screen.findByRole('button', BUY)).toBeOnTheScreen();
+    expect(await findButton(BUY_LABEL)).toBeOnTheScreen();
   });
 
   it('stays collapsed after a failure', async () => {

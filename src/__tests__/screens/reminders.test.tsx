@@ -1,9 +1,20 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildCounter, buildReminder } from '../../../test/factories';
 import { pickDateTime } from '../../../test/FakeDateTimePicker';
 import type { FakeNotifier } from '../../../test/fakeNotifier';
-import { advanceTimers, renderApp } from '../../../test/renderApp';
+import {
+  advanceTimers,
+  fillField,
+  findButton,
+  pressButton,
+  selectOption,
+  toggleSwitch,
+} from '../../../test/interactions';
+import { renderApp } from '../../../test/renderApp';
 import type { Reminder } from '../../domain/reminder';
+
+const MESSAGE_LABEL = 'Message (optional)';
+const SWITCH_NAME = /^Reminder at/;
 
 const water = buildCounter();
 
@@ -18,34 +29,23 @@ async function openDetail(
     ),
     beforeLaunch: ({ notifier }) => Object.assign(notifier, notifierState),
   });
-  const pressButton = async (name: string) =>
-    app.user.press(await screen.findByRole('button', { name }));
-  const selectKind = (name: string) =>
-    app.user.press(screen.getByRole('radio', { name }));
   await pressButton('Water');
-  return { ...app, pressButton, selectKind };
+  return app;
 }
 
 async function openNewReminder(notifierState: Partial<FakeNotifier> = {}) {
   const app = await openDetail([], notifierState);
-  await app.pressButton('Add reminder');
+  await pressButton('Add reminder');
   return app;
 }
 
 function findSwitch() {
-  return screen.findByRole('switch', { name: /^Reminder at/ });
-}
-
-function typeMessage(message: string) {
-  return fireEvent.changeText(
-    screen.getByLabelText('Message (optional)'),
-    message,
-  );
+  return screen.findByRole('switch', { name: SWITCH_NAME });
 }
 
 describe('the editor', () => {
   it('names the next occurrence as the time changes', async () => {
-    const { pressButton } = await openNewReminder();
+    await openNewReminder();
     expect(screen.getByText('Next: tomorrow')).toBeOnTheScreen();
 
     await pressButton('Time');
@@ -55,9 +55,9 @@ describe('the editor', () => {
   });
 
   it('saves a custom reminder with its interval and anchor', async () => {
-    const { pressButton, selectKind } = await openNewReminder();
+    await openNewReminder();
 
-    await selectKind('Custom');
+    await selectOption('Custom');
     await pressButton('More days between reminders');
     await pressButton('Start date');
     await pickDateTime('2027-01-08');
@@ -69,8 +69,8 @@ describe('the editor', () => {
   });
 
   it('dates a once reminder today if its time is still ahead', async () => {
-    const { pressButton, selectKind } = await openNewReminder();
-    await selectKind('Once');
+    await openNewReminder();
+    await selectOption('Once');
 
     await pressButton('Time');
     await pickDateTime('18:30');
@@ -79,7 +79,7 @@ describe('the editor', () => {
   });
 
   it('keeps the pattern of an imported custom reminder without an anchor', async () => {
-    const { notifier, pressButton } = await openDetail([
+    const { notifier } = await openDetail([
       { kind: 'custom', intervalDays: 30 },
     ]);
     const expectedTriggers = notifier.getTriggers();
@@ -92,8 +92,8 @@ describe('the editor', () => {
   });
 
   it('refuses a once reminder in the past', async () => {
-    const { store, pressButton, selectKind } = await openNewReminder();
-    await selectKind('Once');
+    const { store } = await openNewReminder();
+    await selectOption('Once');
     await pressButton('Date');
     await pickDateTime('2027-01-08');
     expect(screen.getByText('Choose a time in the future')).toBeOnTheScreen();
@@ -104,8 +104,8 @@ describe('the editor', () => {
   });
 
   it('refuses a weekly reminder without a weekday', async () => {
-    const { store, pressButton, selectKind } = await openNewReminder();
-    await selectKind('Weekly');
+    const { store } = await openNewReminder();
+    await selectOption('Weekly');
 
     await pressButton('Save reminder');
 
@@ -114,12 +114,12 @@ describe('the editor', () => {
   });
 
   it('replaces the trigger of an edited reminder', async () => {
-    const { notifier, pressButton } = await openDetail([{ kind: 'daily' }]);
+    const { notifier } = await openDetail([{ kind: 'daily' }]);
     await pressButton('Reminder at 08:00');
 
     await pressButton('Time');
     await pickDateTime('21:15');
-    await typeMessage(' Drink up ');
+    await fillField(MESSAGE_LABEL, ' Drink up ');
     await pressButton('Save reminder');
 
     await findSwitch();
@@ -129,7 +129,7 @@ describe('the editor', () => {
   });
 
   it('saves the reminder disabled and shows an error when scheduling fails', async () => {
-    const { pressButton } = await openNewReminder({ shouldFailSchedule: true });
+    await openNewReminder({ shouldFailSchedule: true });
 
     await pressButton('Save reminder');
 
@@ -140,8 +140,8 @@ describe('the editor', () => {
   });
 
   it('keeps the typed message when the write fails', async () => {
-    const { database, pressButton } = await openNewReminder();
-    await typeMessage('Drink up');
+    const { database } = await openNewReminder();
+    await fillField(MESSAGE_LABEL, 'Drink up');
     database.failWrite();
 
     await pressButton('Save reminder');
@@ -151,7 +151,7 @@ describe('the editor', () => {
   });
 
   it('creates one reminder when Save is pressed twice', async () => {
-    const { store, database, pressButton } = await openNewReminder();
+    const { store, database } = await openNewReminder();
     database.writeDelay = 1000;
 
     await pressButton('Save reminder');
@@ -162,8 +162,8 @@ describe('the editor', () => {
   });
 
   it('asks before it discards an edit', async () => {
-    const { pressButton } = await openNewReminder();
-    await typeMessage('Drink up');
+    await openNewReminder();
+    await fillField(MESSAGE_LABEL, 'Drink up');
 
     await pressButton('Cancel');
 
@@ -171,7 +171,7 @@ describe('the editor', () => {
   });
 
   it('closes without a question when nothing is edited', async () => {
-    const { pressButton } = await openNewReminder();
+    await openNewReminder();
 
     await pressButton('Cancel');
 
@@ -181,7 +181,7 @@ describe('the editor', () => {
   });
 
   it('deletes a reminder after a confirmation', async () => {
-    const { notifier, pressButton } = await openDetail([{ kind: 'daily' }]);
+    const { notifier } = await openDetail([{ kind: 'daily' }]);
     await pressButton('Reminder at 08:00');
 
     await pressButton('Delete reminder');
@@ -201,18 +201,18 @@ describe('the editor', () => {
 
 describe('the list', () => {
   it('cancels the trigger when a reminder is switched off', async () => {
-    const { user, notifier } = await openDetail([{ enabled: true }]);
+    const { notifier } = await openDetail([{ enabled: true }]);
 
-    await user.press(await findSwitch());
+    await toggleSwitch(SWITCH_NAME);
 
     await waitFor(() => expect(notifier.getTriggers()).toEqual([]));
     expect(await findSwitch()).not.toBeChecked();
   });
 
   it('schedules the trigger when a reminder is switched on', async () => {
-    const { user, notifier } = await openDetail([{ enabled: false }]);
+    const { notifier } = await openDetail([{ enabled: false }]);
 
-    await user.press(await findSwitch());
+    await toggleSwitch(SWITCH_NAME);
 
     await waitFor(() => expect(notifier.getTriggers()).toHaveLength(1));
     expect(await findSwitch()).toBeChecked();
@@ -242,9 +242,7 @@ describe('the list', () => {
   });
 
   it('links to the settings after the permission is revoked', async () => {
-    const { device, notifier, pressButton } = await openDetail([
-      { kind: 'daily' },
-    ]);
+    const { device, notifier } = await openDetail([{ kind: 'daily' }]);
     notifier.permission = 'denied';
     await act(() => device.emitForeground());
 
@@ -254,7 +252,7 @@ describe('the list', () => {
   });
 
   it('asks for the permission that an imported reminder lacks', async () => {
-    const { notifier, pressButton } = await openDetail([{ kind: 'daily' }], {
+    const { notifier } = await openDetail([{ kind: 'daily' }], {
       permission: 'undetermined',
     });
 
@@ -283,8 +281,6 @@ describe('a press on a notification', () => {
 
     await act(() => notifier.pressNotification({ counterId: 'deleted' }));
 
-    expect(
-      await screen.findByRole('button', { name: 'New counter' }),
-    ).toBeOnTheScreen();
+    expect(await findButton('New counter')).toBeOnTheScreen();
   });
 });

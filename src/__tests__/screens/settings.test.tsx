@@ -1,28 +1,34 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { SAMPLE_WALLPAPER_PALETTE } from '../../../dev/sampleWallpaperPalette';
 import { buildCounter } from '../../../test/factories';
+import {
+  findButton,
+  getButton,
+  pressButton,
+  selectOption,
+  toggleSwitch,
+} from '../../../test/interactions';
 import { renderApp, type RenderAppOptions } from '../../../test/renderApp';
 import { FEEDBACK_ADDRESS } from '../../domain/feedback';
 import { DARK_PALETTE } from '../../theme/palettes';
 
 const RESTART_TITLE_KEY = 'settings.restartTitle';
 
-const getButton = (name: string) => screen.getByRole('button', { name });
 const getRadio = (name: string) => screen.getByRole('radio', { name });
 const getSwitch = (name: string) => screen.getByRole('switch', { name });
 const findHeading = (name: string) => screen.findByRole('heading', { name });
 
 async function openSettings(options?: RenderAppOptions) {
   const app = await renderApp(options);
-  await app.user.press(getButton('Settings'));
+  await pressButton('Settings');
   return app;
 }
 
 describe('appearance', () => {
   it('applies the dark theme at once', async () => {
-    const { user } = await openSettings();
+    await openSettings();
 
-    await user.press(getRadio('Dark'));
+    await selectOption('Dark');
 
     expect(await findHeading('Settings')).toHaveStyle({
       color: DARK_PALETTE.text,
@@ -36,13 +42,13 @@ describe('appearance', () => {
   });
 
   it('keeps pure black on after a relaunch', async () => {
-    const { user, relaunch } = await openSettings({
+    const { relaunch } = await openSettings({
       settings: { theme: 'dark' },
     });
 
-    await user.press(getSwitch('Pure black'));
+    await toggleSwitch('Pure black');
     await relaunch();
-    await user.press(getButton('Settings'));
+    await pressButton('Settings');
 
     expect(getSwitch('Pure black')).toBeChecked();
   });
@@ -54,11 +60,11 @@ describe('appearance', () => {
   });
 
   it('applies wallpaper colours on a phone that has them', async () => {
-    const { user } = await openSettings({
+    await openSettings({
       device: { wallpaperPalette: SAMPLE_WALLPAPER_PALETTE },
     });
 
-    await user.press(getSwitch('Wallpaper colours'));
+    await toggleSwitch('Wallpaper colours');
 
     expect(await findHeading('Settings')).toHaveStyle({
       color: SAMPLE_WALLPAPER_PALETTE.neutral[900],
@@ -68,21 +74,21 @@ describe('appearance', () => {
 
 describe('language', () => {
   it('applies the number format of the chosen language at once', async () => {
-    const { user } = await openSettings({
+    await openSettings({
       counters: [buildCounter({ value: 1234.5 })],
     });
 
-    await user.press(getButton('Language'));
-    await user.press(getRadio('Deutsch'));
+    await pressButton('Language');
+    await selectOption('Deutsch');
 
     expect(screen.getByText('1.234,5', { hidden: true })).toBeOnTheScreen();
   });
 
   it('asks for no restart while the writing direction stays', async () => {
-    const { user, store } = await openSettings();
+    const { store } = await openSettings();
 
-    await user.press(getButton('Language'));
-    await user.press(getRadio('日本語'));
+    await pressButton('Language');
+    await selectOption('日本語');
 
     expect(getRadio('日本語')).toBeChecked();
     expect(
@@ -91,10 +97,10 @@ describe('language', () => {
   });
 
   it('asks for a restart when the writing direction changes', async () => {
-    const { user, store, device } = await openSettings();
+    const { store, device } = await openSettings();
 
-    await user.press(getButton('Language'));
-    await user.press(getRadio('العربية'));
+    await pressButton('Language');
+    await selectOption('العربية');
 
     expect(screen.getByText(store.i18n.t(RESTART_TITLE_KEY))).toBeOnTheScreen();
     expect(device.nextLayoutDirection).toBe('rtl');
@@ -106,12 +112,12 @@ describe('language', () => {
   ] as const)(
     'shows Arabic laid out %s with %i restart banners',
     async (layoutDirection, bannerCount) => {
-      const { user, store } = await renderApp({
+      const { store } = await renderApp({
         settings: { language: 'ar' },
         device: { layoutDirection },
       });
 
-      await user.press(getButton(store.i18n.t('settings.title')));
+      await pressButton(store.i18n.t('settings.title'));
 
       expect(
         screen.queryAllByText(store.i18n.t(RESTART_TITLE_KEY)),
@@ -120,9 +126,9 @@ describe('language', () => {
   );
 
   it('shows an unsupported stored language as System', async () => {
-    const { user } = await openSettings({ settings: { language: 'tlh' } });
+    await openSettings({ settings: { language: 'tlh' } });
 
-    await user.press(getButton('Language'));
+    await pressButton('Language');
 
     expect(getRadio('System')).toBeChecked();
   });
@@ -130,37 +136,37 @@ describe('language', () => {
 
 describe('counting', () => {
   it('plays no haptic after haptics are turned off', async () => {
-    const { user, haptics } = await openSettings({
+    const { haptics } = await openSettings({
       counters: [buildCounter()],
     });
 
-    await user.press(getSwitch('Haptics'));
-    await user.press(getButton('Back'));
-    await user.press(getButton('Increase Water'));
+    await toggleSwitch('Haptics');
+    await pressButton('Back');
+    await pressButton('Increase Water');
 
     expect(haptics.playedPatterns).toEqual([]);
   });
 
   it('counts 01:00 for the previous day once the day starts at 03:00', async () => {
-    const { user } = await openSettings({ now: '2027-09-05T01:00Z' });
+    await openSettings({ now: '2027-09-05T01:00Z' });
 
-    await user.press(getButton('Day starts at'));
-    await user.press(getRadio('03:00'));
+    await pressButton('Day starts at');
+    await selectOption('03:00');
     await waitFor(() =>
       expect(getButton('Day starts at')).toHaveAccessibilityValue({
         text: '03:00',
       }),
     );
-    await user.press(getButton('Back'));
+    await pressButton('Back');
 
     expect(screen.getByText('Saturday 4 September')).toBeOnTheScreen();
   });
 
   it('keeps the stored setting and shows an error when the write fails', async () => {
-    const { user, database } = await openSettings();
+    const { database } = await openSettings();
     database.failWrite();
 
-    await user.press(getSwitch('Haptics'));
+    await toggleSwitch('Haptics');
 
     expect(await screen.findByText(/^Couldn’t save/)).toBeOnTheScreen();
     expect(getSwitch('Haptics')).toBeChecked();
@@ -171,33 +177,31 @@ describe('your data', () => {
   it.each(['Archive', 'Export', 'Import'])(
     'opens the Paywall from %s for a free user',
     async name => {
-      const { user } = await openSettings();
+      await openSettings();
 
-      await user.press(getButton(name));
+      await pressButton(name);
 
-      expect(
-        await screen.findByRole('button', { name: /^Buy/ }),
-      ).toBeOnTheScreen();
+      expect(await findButton(/^Buy/)).toBeOnTheScreen();
     },
   );
 
   it.each(['Archive', 'Export', 'Import'])(
     'opens %s for a Pro user',
     async name => {
-      const { user } = await openSettings({ isPro: true });
+      await openSettings({ isPro: true });
 
-      await user.press(getButton(name));
+      await pressButton(name);
 
       expect(await findHeading(name)).toBeOnTheScreen();
     },
   );
 
   it('opens Archive for a free user who has archived counters', async () => {
-    const { user } = await openSettings({
+    await openSettings({
       counters: [buildCounter({ archived: true })],
     });
 
-    await user.press(getButton('Archive'));
+    await pressButton('Archive');
 
     expect(await findHeading('Archive')).toBeOnTheScreen();
   });
@@ -205,9 +209,9 @@ describe('your data', () => {
 
 describe('support', () => {
   it('opens a feedback mail with the app version', async () => {
-    const { user, device } = await openSettings();
+    const { device } = await openSettings();
 
-    await user.press(getButton('Send feedback'));
+    await pressButton('Send feedback');
 
     expect(device.openedUrls).toEqual([
       `mailto:${FEEDBACK_ADDRESS}?subject=Fivebar%201.0.0%20feedback`,
@@ -215,23 +219,23 @@ describe('support', () => {
   });
 
   it('shows the feedback address on a phone with no mail app', async () => {
-    const { user } = await openSettings({
+    await openSettings({
       device: { shouldFailOpenUrl: true },
     });
 
-    await user.press(getButton('Send feedback'));
+    await pressButton('Send feedback');
 
     expect(await screen.findByText(FEEDBACK_ADDRESS)).toBeOnTheScreen();
   });
 
-  it('shows the version and the privacy note in About', async () => {
-    const { user } = await openSettings();
+  it.each(['Version 1.0.0', 'Everything stays on your phone'])(
+    'shows "%s" in About',
+    async expectedText => {
+      await openSettings();
 
-    await user.press(getButton('About and privacy'));
+      await pressButton('About and privacy');
 
-    expect(screen.getByText('Version 1.0.0')).toBeOnTheScreen();
-    expect(
-      screen.getByText('Everything stays on your phone'),
-    ).toBeOnTheScreen();
-  });
+      expect(screen.getByText(expectedText)).toBeOnTheScreen();
+    },
+  );
 });

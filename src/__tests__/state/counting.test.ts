@@ -106,17 +106,28 @@ describe('stepCounter', () => {
     );
   });
 
-  it('reads no events, nor does loading Home', async () => {
+  it('reads no events', async () => {
     const { store, counterId, database } = await createCounterStore(
       {},
       { deltaByDay: { '2027-01-07': 1 } },
     );
 
     await stepCounter(store, counterId, 'inc');
-    await loadState(store);
 
     expect(database.statements.join()).not.toMatch(/FROM count_events/);
   });
+});
+
+it('reads no events to load Home after a tap', async () => {
+  const { store, counterId, database } = await createCounterStore(
+    {},
+    { deltaByDay: { '2027-01-07': 1 } },
+  );
+  await stepCounter(store, counterId, 'inc');
+
+  await loadState(store);
+
+  expect(database.statements.join()).not.toMatch(/FROM count_events/);
 });
 
 describe('setCounterValue', () => {

@@ -1,12 +1,9 @@
 import { createCounterStore } from '../../../test/counterStore';
+import { buildEntry } from '../../../test/factories';
 import { addDays } from '../../domain/localDay';
 import { editCounter } from '../../state/counters';
 import { setCounterValue, stepCounter } from '../../state/counting';
 import { addEntry, deleteEntry, undoLastEntry } from '../../state/historyEdits';
-
-function buildEntry(amount, time) {
-  return { amount, timestamp: Date.parse(time) };
-}
 
 describe('undoLastEntry', () => {
   it('restores the current and the longest streak', async () => {

@@ -70,7 +70,7 @@ it('keeps the previous reminder and its trigger when the write fails', async () 
     time: '21:00',
   });
 
-  await expect(outcome).rejects.toThrow();
+  await expect(outcome).rejects.toThrow('disk is full');
   expect(store.getState().reminders).toMatchObject([{ time: '08:00' }]);
   expect(notifier.getTriggers()).toMatchObject([
     { schedule: { time: '08:00' } },
@@ -90,7 +90,7 @@ it('advances updatedAt when a reminder is disabled', async () => {
   ]);
 });
 
-it('leaves updatedAt alone when it schedules a stored reminder', async () => {
+it('keeps updatedAt when it schedules a stored reminder', async () => {
   const { store } = await createTestStore({
     counters: [water],
     reminders: [reminder],

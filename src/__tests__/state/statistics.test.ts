@@ -202,7 +202,7 @@ describe('running value', () => {
     expect(runningValues.at(-1)).toBe(2);
   });
 
-  it('drops on a reset, which leaves the net alone', async () => {
+  it('drops on a reset, which does not change the net', async () => {
     const { store, counterId } = await createCounterStore(
       {},
       { isPro: true, deltaByDay: { '2027-01-08': 8 } },

@@ -1,14 +1,11 @@
 import { createCounterStore } from '../../../test/counterStore';
+import { buildEntry } from '../../../test/factories';
 import { editCounter } from '../../state/counters';
 import { setCounterValue, stepCounter } from '../../state/counting';
 import { addEntry, deleteEntry, undoLastEntry } from '../../state/historyEdits';
 import { updateSettings } from '../../state/settings';
 
 const DAILY = { autoResetPeriod: 'day' };
-
-function buildEntry(amount, time) {
-  return { amount, timestamp: Date.parse(time) };
-}
 
 describe('after a tap misdated into the future', () => {
   const MISDATED_TIME = '2030-01-01T12:00Z';

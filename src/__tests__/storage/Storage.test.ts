@@ -1,4 +1,3 @@
-import { instrumentDatabase } from '../../../test/instrumentedDatabase';
 import { openMemoryDatabase } from '../../../test/memoryDatabase';
 import {
   NewerDatabaseError,
@@ -8,10 +7,7 @@ import { readCounters } from '../../storage/counterRepository';
 import { createStorage } from '../../storage/Storage';
 
 async function createTestStorage() {
-  const database = instrumentDatabase({
-    ...(await openMemoryDatabase()),
-    close: () => {},
-  });
+  const database = await openMemoryDatabase();
   return { database, storage: createStorage(async () => database) };
 }
 

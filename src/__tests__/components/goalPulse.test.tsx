@@ -1,4 +1,5 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
+import { advanceTimers } from '../../../test/interactions';
 import { GoalPulse } from '../../components/GoalPulse';
 
 const RESTING_STYLE = { transform: [{ scale: 1 }] };
@@ -12,16 +13,16 @@ it('grows and returns to its size when the goal becomes reached', async () => {
 
   await screen.rerender(buildPulse(true));
 
-  await act(() => jest.advanceTimersByTimeAsync(180));
+  await advanceTimers(180);
   expect(screen.root).not.toHaveAnimatedStyle(RESTING_STYLE);
-  await act(() => jest.advanceTimersByTimeAsync(500));
+  await advanceTimers(500);
   expect(screen.root).toHaveAnimatedStyle(RESTING_STYLE);
 });
 
 it('stays still when the goal was reached before it mounted', async () => {
   await render(buildPulse(true));
 
-  await act(() => jest.advanceTimersByTimeAsync(180));
+  await advanceTimers(180);
 
   expect(screen.root).toHaveAnimatedStyle(RESTING_STYLE);
 });
