@@ -23,7 +23,7 @@ describe('numbers', () => {
     [0.1 + 0.2, '0.3'],
     [39 / 7, '5.57'],
     [0.125, '0.13'],
-    [-0.125, '-0.13'],
+    [-0.125, '−0.13'],
   ])('rounds %d to %s', (amount, expectedText) => {
     expect(buildFormatter().formatAmount(amount)).toBe(expectedText);
   });
@@ -37,7 +37,7 @@ describe('numbers', () => {
 
   it.each([
     [1270, '+1,270'],
-    [-2.5, '-2.5'],
+    [-2.5, '−2.5'],
     [0.001, '0'],
   ])('signs %d as %s', (amount, expectedText) => {
     expect(buildFormatter().formatSignedAmount(amount)).toBe(expectedText);
@@ -62,7 +62,7 @@ describe('numbers', () => {
 
   it.each([
     [0.5, '+50%'],
-    [-0.5, '-50%'],
+    [-0.5, '−50%'],
     [-0.001, '0%'],
   ])('signs the fraction %d as %s', (fraction, expectedText) => {
     expect(buildFormatter().formatSignedPercent(fraction)).toBe(expectedText);

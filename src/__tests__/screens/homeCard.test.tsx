@@ -28,7 +28,7 @@ describe('counting on a card', () => {
 
     await pressButton('Decrease Water');
 
-    expect(await screen.findByLabelText('-1.5 glasses')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('−1.5 glasses')).toBeOnTheScreen();
   });
 
   it('plays a haptic tick for a tap', async () => {
@@ -82,7 +82,7 @@ describe('the caption', () => {
   it.each([
     ['Not counted yet', {}],
     ['+40 today', { '2027-01-07': 5, '2027-01-08': 40 }],
-    ['-3 today', { '2027-01-08': -3 }],
+    ['−3 today', { '2027-01-08': -3 }],
     ['Last counted yesterday', { '2027-01-07': 1 }],
     ['Last counted 2 Jan', { '2027-01-02': -1 }],
     ['Last counted 2 Jan 2026', { '2026-01-02': 1 }],
