@@ -1,10 +1,16 @@
+import assert from 'node:assert/strict';
 import fc from 'fast-check';
 import type { ImportMode } from '../../src/state/importing';
 import { exportText, importContent } from '../backupHelpers';
 import { runCleanups } from '../cleanup';
 import { createFileStore, createTemporaryDirectory } from '../fileStore';
-import type { TestStore } from '../testStore';
-import { checkAmount, checkImport, type FuzzOutcome } from './fuzzChecks';
+import { flushPromises } from '../testStore';
+import {
+  attemptImport,
+  checkAmount,
+  checkImportedData,
+  type FuzzOutcome,
+} from './fuzzChecks';
 import {
   backupInputs,
   betterCounterInputs,
@@ -57,17 +63,29 @@ async function fuzzImporter(
   await app.database.execute('PRAGMA synchronous = OFF');
   await importContent(app, originalFile, 'merge');
   const initialBackup = await exportText(app);
+  // Many files give the same data, which is checked once.
+  const checkedBackups = new Set([initialBackup]);
 
   async function checkCase([file, mode]: [
     Uint8Array,
     ImportMode,
   ]): Promise<FuzzOutcome> {
+    // No case waits for the event loop, which Ctrl-C and Jest's timeout need.
+    await flushPromises();
     app.database.statements.length = 0;
     app.fileSystem.sharedFiles.length = 0;
-    const outcome = await checkImport(app, file, mode);
-    if (outcome === 'accepted') {
+    const outcome = await attemptImport(app, file, mode);
+    const backup = await exportText(app);
+    if (!checkedBackups.has(backup)) {
+      checkedBackups.add(backup);
+      await checkImportedData(app);
+    }
+    if (backup !== initialBackup) {
+      assert.equal(outcome, 'accepted', 'A refused file changed the data');
       await importContent(app, initialBackup, 'replace');
     }
+    // `loadState` and `syncReminders` log their errors instead of rejecting.
+    assert.ifError(app.loggedErrors[0]);
     return outcome;
   }
 

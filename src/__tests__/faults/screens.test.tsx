@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { exportText } from '../../../test/backupHelpers';
-import { pickImportFile, pressButtons } from '../../../test/backupScreens';
+import { pickImportFile } from '../../../test/backupScreens';
 import { buildCounter } from '../../../test/factories';
 import {
   allocatePageForEachRowChange,
@@ -11,7 +11,12 @@ import {
   attachFileDatabase,
   createTemporaryDirectory,
 } from '../../../test/fileStore';
-import { advanceTimers, renderApp } from '../../../test/renderApp';
+import {
+  advanceTimers,
+  findButton,
+  pressButton,
+} from '../../../test/interactions';
+import { renderApp } from '../../../test/renderApp';
 
 function renderAppOnFile() {
   const counters = [buildCounter({ value: 3, suffix: 'glasses' })];
@@ -31,9 +36,9 @@ describe('a full disk', () => {
   }
 
   it('shows the error toast and the last good value after a tap', async () => {
-    const app = await renderAppOnFullDisk();
+    await renderAppOnFullDisk();
 
-    await pressButtons(app, 'Increase Water');
+    await pressButton('Increase Water');
 
     expect(await screen.findByText(/^Couldn’t save/)).toBeOnTheScreen();
     expect(screen.getByLabelText('3 glasses')).toBeOnTheScreen();
@@ -41,10 +46,10 @@ describe('a full disk', () => {
 
   it('counts the next tap once there is room', async () => {
     const app = await renderAppOnFullDisk();
-    await pressButtons(app, 'Increase Water');
+    await pressButton('Increase Water');
     await setFreePageCount(app.database, AMPLE_PAGE_COUNT);
 
-    await pressButtons(app, 'Increase Water');
+    await pressButton('Increase Water');
 
     expect(await screen.findByLabelText('4 glasses')).toBeOnTheScreen();
   });
@@ -53,7 +58,7 @@ describe('a full disk', () => {
 describe('a double press on Import', () => {
   /** The second press arrives while the first one's write is running. */
   async function pressTwice({ database }, name) {
-    const button = await screen.findByRole('button', { name });
+    const button = await findButton(name);
     database.writeDelay = 500;
     database.statements.length = 0;
     await fireEvent.press(button);
@@ -70,7 +75,8 @@ describe('a double press on Import', () => {
     const app = await renderAppOnFile();
     app.fileSystem.setPickedFile(await exportText(app));
     const pickFile = jest.spyOn(app.fileSystem, 'pickFile');
-    await pressButtons(app, 'Settings', 'Import');
+    await pressButton('Settings');
+    await pressButton('Import');
 
     await pressTwice(app, 'Choose a file');
 
@@ -89,7 +95,7 @@ describe('a double press on Import', () => {
   it('replaces once', async () => {
     const app = await renderAppOnFile();
     await pickImportFile(app, await exportText(app));
-    await pressButtons(app, 'Replace all');
+    await pressButton('Replace all');
 
     await pressTwice(app, 'Replace');
 
