@@ -11,12 +11,3 @@ export async function pickImportFile(
   await pressButton('Import');
   await pressButton('Choose a file');
 }
-
-export async function pressButtons(
-  _app: RenderedApp,
-  ...names: string[]
-): Promise<void> {
-  for (const name of names) {
-    await pressButton(name);
-  }
-}

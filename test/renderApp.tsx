@@ -48,5 +48,3 @@ export async function renderApp(
   });
   return mountApp(testStore, ads);
 }
-
-export { advanceTimers } from './interactions';
