@@ -6,7 +6,12 @@ import { estimateEventCountSince } from '../storage/dailyTotalRepository';
 import { readEventsAfter } from '../storage/eventRepository';
 import { forEachWithProgress } from '../storage/progress';
 import type { ProgressHandler } from '../storage/replayEvents';
-import { BATCH_ROW_COUNT } from '../storage/statements';
+
+/**
+ * About 60 KB of JSON. Serialising a batch blocks the JavaScript thread, and
+ * much larger strings stay in the heap until a full collection.
+ */
+const BATCH_EVENT_COUNT = 250;
 
 interface StoredCounter {
   counter: Counter;
@@ -51,7 +56,7 @@ export function forEachEventBatch(
         database,
         counter.id,
         position,
-        BATCH_ROW_COUNT,
+        BATCH_EVENT_COUNT,
       );
       const lastEvent = events.at(-1);
       if (!lastEvent) {
