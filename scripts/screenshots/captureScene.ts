@@ -3,6 +3,7 @@ import path from 'node:path';
 import { FIXED_NOW, openPreview, runDevAction } from '../../e2e/preview';
 import { createI18n } from '../../src/i18n/createI18n';
 import type { Locale } from '../../src/i18n/locale';
+import { assertNotBlank } from './assertNotBlank';
 import type { ThemeName } from './parseFlags';
 import type { Scene, SceneContext } from './Scene';
 
@@ -83,8 +84,9 @@ export async function captureScene(
         colorScheme: themeName === 'light' ? 'light' : 'dark',
       });
       await page.waitForTimeout(SETTLE_DURATION);
-      await page.screenshot({ path: `${basePath}.${themeName}.png` });
-      console.log(`${basePath}.${themeName}.png`);
+      const filePath = `${basePath}.${themeName}.png`;
+      await assertNotBlank(page, await page.screenshot({ path: filePath }));
+      console.log(filePath);
     }
   } catch (error) {
     reportFailure(error);
