@@ -8,6 +8,7 @@ import {
   View,
   type ViewStyle,
 } from 'react-native';
+import { resolveFont } from '../theme/resolveFont';
 import { type Color, useColor } from '../theme/ThemeProvider';
 import { FONTS, MAX_NUMBER_FONT_SCALE } from '../theme/tokens';
 import { AppText } from './AppText';
@@ -63,7 +64,7 @@ export function FittedNumber({
     maxFontSize * Math.min(fontScale, MAX_NUMBER_FONT_SCALE),
     unit === '' ? 0 : Math.ceil(unitWidth) + UNIT_GAP,
   );
-  const numberStyle: NumberStyle = {
+  const baseStyle: NumberStyle = {
     color: useColor(color),
     fontFamily: FONTS.bold,
     fontVariant: ['tabular-nums'],
@@ -71,6 +72,7 @@ export function FittedNumber({
     lineHeight: Math.ceil(fontSize * LINE_HEIGHT_EM),
     letterSpacing: fontSize * LETTER_SPACING_EM,
   };
+  const numberStyle = resolveFont(baseStyle, text);
 
   return (
     <View

@@ -50,7 +50,7 @@ export function ScreenHeader({
           <AppText
             variant="header"
             role="heading"
-            numberOfLines={2}
+            numberOfLines={3}
             maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
           >
             {title}
@@ -70,5 +70,5 @@ const styles = StyleSheet.create({
     padding: SPACING.tiny,
   },
   title: { flex: 1, paddingHorizontal: SPACING.tiny },
-  leadingTitle: { paddingStart: SPACING.large },
+  leadingTitle: { marginStart: SPACING.medium },
 });

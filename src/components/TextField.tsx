@@ -7,6 +7,7 @@ import {
   View,
   type ViewStyle,
 } from 'react-native';
+import { isolateText } from '../i18n/bidi';
 import { useLayoutDirection } from '../i18n/LocaleProvider';
 import { useTheme } from '../theme/ThemeProvider';
 import { FONTS, RADII, SPACING, TYPOGRAPHY } from '../theme/tokens';
@@ -33,6 +34,7 @@ export function TextField({
   label,
   error,
   hint,
+  placeholder,
   trailing,
   style,
   onFocus,
@@ -42,8 +44,9 @@ export function TextField({
   const { colors, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const containerRef = useFieldReveal(isFocused);
+  const isRtl = useLayoutDirection() === 'rtl';
   // Unlike Text, TextInput does not mirror its alignment.
-  const textAlign = useLayoutDirection() === 'rtl' ? 'right' : 'left';
+  const textAlign = isRtl ? 'right' : 'left';
   const validBorderColor = isFocused ? colors.link : colors.border;
   const borderColor = error ? colors.danger : validBorderColor;
   const boxShadow = isFocused ? `0 0 0 1px ${borderColor}` : undefined;
@@ -62,6 +65,10 @@ export function TextField({
         <TextInput
           aria-label={label}
           accessibilityHint={error ?? hint}
+          // An empty field has no text from which to take its direction.
+          placeholder={
+            isRtl && placeholder ? isolateText(placeholder) : placeholder
+          }
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.link}
           keyboardAppearance={isDark ? 'dark' : 'light'}

@@ -52,7 +52,7 @@ describe('numbers', () => {
 
   it('isolates an amount and its unit, and orders them right-to-left in Arabic', () => {
     expect(buildFormatter('ar-MA').formatAmountWithUnit(-5, '°C')).toBe(
-      '\u200F\u2068\u200E-5\u2069\u00A0\u2068°C\u2069',
+      '\u200F\u2068\u200E−5\u2069\u00A0\u2068°C\u2069',
     );
   });
 

@@ -34,6 +34,18 @@ describe('a change of language', () => {
     ).toBeOnTheScreen();
   });
 
+  it('writes Arabic right to left before the restart', async () => {
+    await renderApp();
+
+    await selectLanguage('العربية');
+
+    expect(await screen.findByRole('heading', { name: /Fivebar/ })).toHaveStyle(
+      {
+        writingDirection: 'rtl',
+      },
+    );
+  });
+
   it('translates the cards that Home has already rendered', async () => {
     await renderApp({ counters: [buildCounter()] });
 
@@ -111,6 +123,12 @@ describe('Arabic', () => {
     await pressButton(`زيادة ${isolateText('Water')}`);
 
     expect(await screen.findByText('٦')).toBeOnTheScreen();
+  });
+
+  it('draws the value in bold', async () => {
+    await renderInArabic({ value: 5 });
+
+    expect(screen.getByText('٥')).toHaveStyle({ fontWeight: '700' });
   });
 
   it('isolates a Latin name, so that its symbols keep their order', async () => {

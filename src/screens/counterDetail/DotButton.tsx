@@ -83,6 +83,7 @@ export function DotButton({ dot, counter, onPress }: Props): ReactElement {
         variant="footnote"
         color={isCurrent ? 'text' : 'textMuted'}
         isCentered
+        style={period !== 'day' && styles.monthLabel}
       >
         {shortName}
       </AppText>
@@ -92,6 +93,8 @@ export function DotButton({ dot, counter, onPress }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   column: { alignItems: 'center', gap: 6, paddingVertical: SPACING.tiny },
+  // Arabic does not abbreviate month names, which would touch at the usual size.
+  monthLabel: { fontSize: 11 },
   inSingleRow: { flex: 1 },
   inTwoRows: { width: '25%' },
 });
