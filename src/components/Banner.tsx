@@ -4,7 +4,8 @@ import { useColor } from '../theme/ThemeProvider';
 import { SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
 import { Button } from './Button';
-import { Icon, type IconComponent } from './Icon';
+import type { IconComponent } from './Icon';
+import { InlineIcon } from './InlineIcon';
 import { Panel } from './Panel';
 import { useAnnouncement } from './useAnnouncement';
 
@@ -36,7 +37,7 @@ export function Banner({
   useAnnouncement(title);
   return (
     <Panel style={[styles.banner, { backgroundColor }, style]}>
-      <Icon icon={icon} size={22} color={TONE_COLORS[tone].icon} />
+      <InlineIcon icon={icon} size={22} color={TONE_COLORS[tone].icon} />
       <View style={styles.content}>
         <View accessible role="alert">
           <AppText variant="bodyStrong">{title}</AppText>

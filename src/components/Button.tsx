@@ -3,7 +3,8 @@ import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { useColor } from '../theme/ThemeProvider';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
-import { Icon, type IconComponent } from './Icon';
+import type { IconComponent } from './Icon';
+import { InlineIcon } from './InlineIcon';
 import { PressableScale } from './PressableScale';
 import { Spinner } from './Spinner';
 
@@ -55,7 +56,9 @@ export function Button({
       ]}
     >
       {isLoading && <Spinner color={labelColor} />}
-      {!isLoading && icon && <Icon icon={icon} color={labelColor} />}
+      {!isLoading && icon && (
+        <InlineIcon icon={icon} size={20} color={labelColor} />
+      )}
       <AppText
         variant="bodyStrong"
         color={labelColor}

@@ -5,14 +5,12 @@ import type { StepKind } from '../../domain/countEvent';
 import { isStepAllowed } from '../../domain/step';
 import { RADII, SPACING } from '../../theme/tokens';
 import { StepButton } from '../StepButton';
-import { useIsCardStacked } from './useIsCardStacked';
+import { INCREASE_BUTTON_SIZE, useCardLayout } from './useCardLayout';
 
 const BUTTONS = [
   { kind: 'dec', iconSize: 22 },
   { kind: 'inc', iconSize: 28 },
 ] as const;
-
-const INCREASE_BUTTON_SIZE = 64;
 
 interface Props {
   counter: CounterFields;
@@ -26,7 +24,8 @@ export function CardStepButtons({
   value,
   onStep,
 }: Props): ReactElement {
-  const layout = useIsCardStacked() ? stackedLayout : rowLayout;
+  const layout =
+    useCardLayout(counter.name) === 'stacked' ? stackedLayout : rowLayout;
   return (
     <View style={styles.buttons}>
       {BUTTONS.map(({ kind, iconSize }) => (

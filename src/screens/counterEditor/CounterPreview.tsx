@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { CardFrame } from '../../components/counterCard/CardFrame';
-import { CardHeadline } from '../../components/counterCard/CardHeadline';
 import { CardStepButtons } from '../../components/counterCard/CardStepButtons';
 import type { CounterFields } from '../../domain/counter';
 import { useFormatter } from '../../i18n/LocaleProvider';
@@ -22,10 +21,10 @@ export function CounterPreview({ fields, value }: Props): ReactElement {
   return (
     <View aria-hidden testID="counter-preview">
       <CardFrame
-        color={fields.color}
+        counter={{ ...fields, name }}
+        value={value}
         controls={<CardStepButtons counter={fields} value={value} />}
       >
-        <CardHeadline counter={{ ...fields, name }} value={value} />
         <AppText variant="caption" color="textMuted">
           {t('editor.stepCaption', {
             step: formatAmount(fields.step),

@@ -3,7 +3,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
+import { InlineIcon } from '../../components/InlineIcon';
 import { ProgressBar } from '../../components/ProgressBar';
 import type { GoalProgress } from '../../domain/goal';
 import { useCounterScheme } from '../../theme/ThemeProvider';
@@ -41,7 +41,7 @@ export function CardCaption({
         />
       )}
       {icon && (
-        <Icon icon={icon} size={15} color={textColor} strokeWidth={2.4} />
+        <InlineIcon icon={icon} size={15} color={textColor} strokeWidth={2.4} />
       )}
       <AppText
         variant={icon ? 'captionStrong' : 'caption'}

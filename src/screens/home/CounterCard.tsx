@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PressableProps } from 'react-native';
 import { CardFrame } from '../../components/counterCard/CardFrame';
-import { CardHeadline } from '../../components/counterCard/CardHeadline';
 import type { CounterSummary } from '../../domain/counterSummary';
 import { useCounterText } from '../../hooks/useCounterText';
 import { useFormatter } from '../../i18n/LocaleProvider';
@@ -41,7 +40,9 @@ export function CounterCard({
 
   return (
     <CardFrame
-      color={counter.color}
+      counter={counter}
+      value={value}
+      streakLength={streak.current}
       controls={controls}
       isDragged={isDragged}
       bodyProps={{
@@ -50,11 +51,6 @@ export function CounterCard({
         'aria-valuetext': formatList(details),
       }}
     >
-      <CardHeadline
-        counter={counter}
-        value={value}
-        streakLength={streak.current}
-      />
       <CardCaption
         text={caption}
         goalProgress={goalProgress}

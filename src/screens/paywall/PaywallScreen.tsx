@@ -13,7 +13,7 @@ import { SPACING } from '../../theme/tokens';
 import { BenefitList } from './BenefitList';
 import { PurchaseControls } from './PurchaseControls';
 
-/** In a shorter window the logo would push the benefits out of view. */
+/** At font scale 1. In a shorter window the logo would push the benefits out of view. */
 const MIN_HEIGHT_FOR_LOGO = 700;
 
 export function PaywallScreen({
@@ -22,7 +22,8 @@ export function PaywallScreen({
 }: ScreenProps<'Paywall'>): ReactElement {
   const { t } = useTranslation();
   const isPro = useAppState(selectIsPro);
-  const isLogoVisible = useWindowDimensions().height >= MIN_HEIGHT_FOR_LOGO;
+  const { height, fontScale } = useWindowDimensions();
+  const isLogoVisible = height / fontScale >= MIN_HEIGHT_FOR_LOGO;
   const closeScreen = (): void => navigation.goBack();
   useAnnouncement(isPro ? t('pro.successTitle') : null);
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { Icon } from '../../components/Icon';
+import { InlineIcon } from '../../components/InlineIcon';
 import { Panel } from '../../components/Panel';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { editCounter } from '../../state/counters';
@@ -20,7 +20,7 @@ export function LockedNotice({ counterId }: Props): ReactElement {
   return (
     <Panel style={styles.notice}>
       <View style={styles.message}>
-        <Icon icon={Lock} size={18} />
+        <InlineIcon icon={Lock} size={18} />
         <AppText variant="label" style={styles.text}>
           {t('detail.lock.notice')}
         </AppText>

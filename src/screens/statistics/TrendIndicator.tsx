@@ -7,7 +7,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { ChartCaption } from '../../components/charts/ChartCaption';
 import { createDirectionalIcon } from '../../components/directionalIcons';
-import { Icon, type IconComponent } from '../../components/Icon';
+import type { IconComponent } from '../../components/Icon';
+import { InlineIcon } from '../../components/InlineIcon';
 import { useFormatter } from '../../i18n/LocaleProvider';
 import { useTheme } from '../../theme/ThemeProvider';
 import { RADII, SPACING } from '../../theme/tokens';
@@ -47,7 +48,7 @@ export function TrendIndicator({ trend, caption }: Props): ReactElement {
       style={styles.indicator}
     >
       <View style={[styles.badge, { backgroundColor: colors.surfaceRaised }]}>
-        {trend !== null && <Icon icon={getTrendIcon(trend)} size={16} />}
+        {trend !== null && <InlineIcon icon={getTrendIcon(trend)} size={16} />}
         <AppText variant="captionStrong" style={styles.text}>
           {text}
         </AppText>
