@@ -2,11 +2,19 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import {
+  type GestureResponderEvent,
+  type NativeTouchEvent,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
 import type { StepKind } from '../domain/countEvent';
 import { useCounterScheme } from '../theme/ThemeProvider';
 import { DISABLED_OPACITY, MIN_TOUCH_SIZE, RADII } from '../theme/tokens';
-import { Icon } from './Icon';
+import { InlineIcon } from './InlineIcon';
+import { isOverlappingTap } from './isOverlappingTap';
 import { PressableScale } from './PressableScale';
 
 const APPEARANCES = {
@@ -27,7 +35,7 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
-/** A counter's + or − button. */
+/** A counter's + or − button. Taps that overlap in time each call `onPress`. */
 export function StepButton({
   kind,
   counterName,
@@ -46,13 +54,31 @@ export function StepButton({
     style,
   ];
   const content = (
-    <Icon
-      icon={icon}
-      size={iconSize}
-      color={scheme[glyph]}
-      strokeWidth={2.25}
-    />
+    <View style={styles.glyph}>
+      <InlineIcon
+        icon={icon}
+        size={iconSize}
+        color={scheme[glyph]}
+        strokeWidth={2.25}
+      />
+    </View>
   );
+
+  function countOverlappingTap({
+    currentTarget,
+    nativeEvent,
+  }: GestureResponderEvent): void {
+    currentTarget.measure((_x, _y, width, height, left, top) => {
+      const isOnButton = ({ pageX, pageY }: NativeTouchEvent): boolean =>
+        pageX >= left &&
+        pageX <= left + width &&
+        pageY >= top &&
+        pageY <= top + height;
+      if (isOverlappingTap(nativeEvent, isOnButton)) {
+        onPress?.();
+      }
+    });
+  }
 
   if (onPress === undefined) {
     return (
@@ -67,6 +93,7 @@ export function StepButton({
       isDimmed={isDimmed}
       pressedScale={0.93}
       onPress={() => onPress()}
+      onTouchEnd={countOverlappingTap}
       style={buttonStyle}
     >
       {content}
@@ -82,5 +109,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: RADII.panel,
   },
+  // Makes the button itself the target of every touch.
+  glyph: { pointerEvents: 'none' },
   dimmed: { opacity: DISABLED_OPACITY },
 });

@@ -19,7 +19,7 @@ async function liftFinger(pageY: number, remainingTargets: number[]) {
   await fireEvent(getButton('Increase Water'), 'touchEnd', {
     nativeEvent: {
       changedTouches: [{ target: SURFACE_TARGET, pageY }],
-      touches: remainingTargets.map(target => ({ target })),
+      touches: remainingTargets.map(target => ({ target, pageY: 0 })),
     },
   });
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Shake } from '../../components/Shake';
 import { StepButton } from '../../components/StepButton';
+import { isAtBound } from '../../domain/bounds';
 import type { CounterSummary } from '../../domain/counterSummary';
 import { useStepCounter } from '../../hooks/useStepCounter';
 import { SPACING } from '../../theme/tokens';
@@ -29,7 +30,7 @@ export function CountingControls({ summary }: Props): ReactElement {
             kind={kind}
             counterName={name}
             color={color}
-            isDimmed={locked}
+            isDimmed={locked || isAtBound(summary.value, summary.counter, kind)}
             onPress={() => applyStep(kind)}
             style={styles[kind]}
           />

@@ -6,6 +6,7 @@ import { UndoIcon } from '../../components/directionalIcons';
 import { Icon } from '../../components/Icon';
 import { PressableScale } from '../../components/PressableScale';
 import { StepButton } from '../../components/StepButton';
+import { isAtBound } from '../../domain/bounds';
 import type { CounterSummary } from '../../domain/counterSummary';
 import { useUndoEntry } from '../../hooks/useUndoEntry';
 import { useCounterScheme } from '../../theme/ThemeProvider';
@@ -37,6 +38,7 @@ export function CorrectionButtons({
         kind="dec"
         counterName={name}
         color={color}
+        isDimmed={isAtBound(summary.value, summary.counter, 'dec')}
         onPress={onDecrease}
         style={styles.button}
       />

@@ -10,6 +10,7 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
+import { isOverlappingTap } from '../../components/isOverlappingTap';
 import { DURATIONS } from '../../theme/tokens';
 
 const PRESSED_OPACITY = 0.6;
@@ -41,14 +42,8 @@ export function TapSurface({
   const opacity = useSharedValue(0);
   const highlightStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
-  /** `onPress` fires only for the last finger to lift; this counts the others. */
-  function countOverlappingTouch({ nativeEvent }: GestureResponderEvent): void {
-    const liftedTouch = nativeEvent.changedTouches[0];
-    const isOverlapping = Array.from(nativeEvent.touches).some(
-      ({ target }) => target === liftedTouch?.target,
-    );
-    // Android sends every finger to the view that the first finger touched.
-    if (liftedTouch && isOverlapping && liftedTouch.pageY < footerTop) {
+  function countOverlappingTap({ nativeEvent }: GestureResponderEvent): void {
+    if (isOverlappingTap(nativeEvent, ({ pageY }) => pageY < footerTop)) {
       onTap();
     }
   }
@@ -60,7 +55,7 @@ export function TapSurface({
       onPressIn={() => opacity.set(PRESSED_OPACITY)}
       onPressOut={() => opacity.set(withTiming(0, RELEASE_TIMING))}
       onPress={() => onTap()}
-      onTouchEnd={countOverlappingTouch}
+      onTouchEnd={countOverlappingTap}
       style={StyleSheet.absoluteFill}
     >
       <Animated.View
