@@ -3,13 +3,14 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useTheme } from '../theme/ThemeProvider';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
-import { Icon, type IconComponent } from './Icon';
+import type { IconComponent } from './Icon';
+import { InlineIcon } from './InlineIcon';
 import { PressableScale } from './PressableScale';
 
 interface Props {
   label: string;
   onPress: () => void;
-  /** Omit it for a chip that performs an action. */
+  /** Makes the chip a radio button. Omit it for a chip that performs an action. */
   isSelected?: boolean;
   icon?: IconComponent;
   isDisabled?: boolean;
@@ -40,14 +41,15 @@ export function Chip({
 
   return (
     <PressableScale
+      role={isSelected === undefined ? 'button' : 'radio'}
       aria-label={accessibleName}
-      aria-selected={isSelected}
+      aria-checked={isSelected}
       disabled={isDisabled}
       onPress={() => onPress()}
       style={[styles.target, style]}
     >
       <View style={[styles.pill, isCompact && styles.compact, colorStyle]}>
-        {icon && <Icon icon={icon} size={16} color={labelColor} />}
+        {icon && <InlineIcon icon={icon} size={16} color={labelColor} />}
         <AppText
           variant="label"
           color={labelColor}

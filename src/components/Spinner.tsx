@@ -30,7 +30,7 @@ export function Spinner({
       : { accessible: true, role: 'progressbar', 'aria-label': label };
   return (
     <View {...accessibilityProps} style={style}>
-      <ActivityIndicator size={size} color={resolvedColor} />
+      <ActivityIndicator aria-hidden size={size} color={resolvedColor} />
     </View>
   );
 }

@@ -53,7 +53,7 @@ describe('the category filter', () => {
   it('lists only the counters of the selected category', async () => {
     await renderHome();
 
-    await pressButton('Health');
+    await selectOption('Health');
 
     expect(getCardNames()).toEqual(['Water', 'Sleep']);
   });
@@ -61,24 +61,24 @@ describe('the category filter', () => {
   it('has its own empty state for a category with no counters', async () => {
     await renderHome();
 
-    await pressButton('Travel');
+    await selectOption('Travel');
 
     expect(screen.getByText('Nothing in Travel yet')).toBeOnTheScreen();
   });
 
   it('returns to All when the selected category is deleted', async () => {
     const { store } = await renderHome();
-    await pressButton('Health');
+    await selectOption('Health');
 
     await act(() => deleteCategory(store, health.id));
 
-    expect(getButton('All')).toBeSelected();
+    expect(screen.getByRole('radio', { name: 'All' })).toBeChecked();
     expect(getCardNames()).toEqual(['Water', 'Scarf', 'Sleep']);
   });
 
   it('creates a counter in the selected category', async () => {
     await renderHome();
-    await pressButton('Health');
+    await selectOption('Health');
 
     await pressButton('New counter');
     await fillField('Name', 'Fruit');
@@ -89,7 +89,7 @@ describe('the category filter', () => {
 
   it('returns to All to show a counter created outside the selected category', async () => {
     await renderHome();
-    await pressButton('Health');
+    await selectOption('Health');
 
     await pressButton('New counter');
     await fillField('Name', 'Flights');
@@ -117,10 +117,10 @@ describe('reordering', () => {
 
   it('keeps the index of a counter that the filter hides', async () => {
     await renderHome();
-    await pressButton('Health');
+    await selectOption('Health');
 
     await runAccessibilityAction(getButton('Sleep'), 'moveUp');
-    await pressButton('All');
+    await selectOption('All');
 
     expect(getCardNames()).toEqual(['Sleep', 'Scarf', 'Water']);
   });

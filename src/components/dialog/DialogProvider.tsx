@@ -33,6 +33,7 @@ export function DialogProvider({ children }: Props): ReactElement {
     <DialogContext value={showDialog}>
       {children}
       <Modal
+        aria-label={dialogs[dialogs.length - 1]?.title}
         isVisible={isVisible}
         animationIn={shouldFade ? 'fadeIn' : 'slideInUp'}
         animationOut={shouldFade ? 'fadeOut' : 'slideOutDown'}
