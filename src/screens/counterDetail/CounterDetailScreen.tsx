@@ -10,12 +10,15 @@ import { showToast } from '../../components/Toast';
 import type { LocalDay } from '../../domain/localDay';
 import { useCloseWhenRemoved } from '../../hooks/useCloseWhenRemoved';
 import { useCounterSummary } from '../../hooks/useCounterSummary';
+import { useAppState } from '../../hooks/useStateStore';
 import type { ScreenProps } from '../../navigation/routes';
+import { selectIsPro } from '../../state/selectors';
 import { LockedNotice } from '../shared/LockedNotice';
 import { CountingControls } from './CountingControls';
 import { EntryActions } from './EntryActions';
 import { ReminderList } from './ReminderList';
-import { StatisticsLink } from './StatisticsLink';
+import { StatisticsPreview } from './StatisticsPreview';
+import { StatisticsRow } from './StatisticsRow';
 import { StreakPanel } from './StreakPanel';
 import { useCounterMenu } from './useCounterMenu';
 import { useIsNameInHeader } from './useIsNameInHeader';
@@ -28,6 +31,7 @@ export function CounterDetailScreen({
   const { t } = useTranslation();
   const summary = useCounterSummary(counterId);
   const { counter } = summary;
+  const isPro = useAppState(selectIsPro);
   const openMenu = useCounterMenu(counter);
   const isNameInHeader = useIsNameInHeader(counter.name);
   useCloseWhenRemoved(counterId);
@@ -80,8 +84,14 @@ export function CounterDetailScreen({
         <EntryActions summary={summary} onAddEntry={openAddEntry} />
       )}
       <StreakPanel summary={summary} onAddEntry={openAddEntry} />
-      <StatisticsLink counterId={counterId} />
+      {isPro && <StatisticsRow counterId={counterId} />}
       <ReminderList counterId={counterId} />
+      {!isPro && (
+        <StatisticsPreview
+          color={counter.color}
+          onPress={() => navigation.navigate('Paywall')}
+        />
+      )}
     </Screen>
   );
 }

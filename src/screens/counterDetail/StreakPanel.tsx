@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { Icon } from '../../components/Icon';
+import { InlineIcon } from '../../components/InlineIcon';
 import { Panel } from '../../components/Panel';
 import type { CounterSummary } from '../../domain/counterSummary';
 import type { LocalDay } from '../../domain/localDay';
@@ -30,11 +30,12 @@ export function StreakPanel({ summary, onAddEntry }: Props): ReactElement {
   } = useCounterQuery(summary, readStreakDots);
   const { counter, streak } = summary;
   const hasStreak = streak.current > 0;
+  const hasLongestStreak = streak.longest > 0;
 
   return (
     <Panel style={styles.panel}>
       <View style={styles.header}>
-        <Icon
+        <InlineIcon
           icon={Flame}
           size={22}
           color={hasStreak ? 'streak' : 'textMuted'}
@@ -42,13 +43,15 @@ export function StreakPanel({ summary, onAddEntry }: Props): ReactElement {
         />
         <View style={styles.texts}>
           <AppText role="heading" variant="subheader" style={styles.shrink}>
-            {describeStreak(streak)}
+            {hasLongestStreak ? describeStreak(streak) : t('detail.noStreak')}
           </AppText>
-          <AppText variant="caption" color="textMuted" style={styles.shrink}>
-            {t(`detail.longestStreak.${streak.period}`, {
-              count: streak.longest,
-            })}
-          </AppText>
+          {hasLongestStreak && (
+            <AppText variant="caption" color="textMuted" style={styles.shrink}>
+              {t(`detail.longestStreak.${streak.period}`, {
+                count: streak.longest,
+              })}
+            </AppText>
+          )}
         </View>
       </View>
       <View style={styles.dots}>
