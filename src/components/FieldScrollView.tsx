@@ -17,6 +17,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { useColor } from '../theme/ThemeProvider';
 import { SPACING } from '../theme/tokens';
 
 const RevealFieldContext = createContext<((field: View) => void) | null>(null);
@@ -24,6 +25,8 @@ const RevealFieldContext = createContext<((field: View) => void) | null>(null);
 interface Props {
   scrollRef?: RefObject<ScrollView | null>;
   onOffsetChange?: (offset: number) => void;
+  /** Draws a line along the bottom edge while the content is taller than the viewport. */
+  hasOverflowDivider?: boolean;
   contentStyle?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
@@ -32,6 +35,7 @@ interface Props {
 export function FieldScrollView({
   scrollRef,
   onOffsetChange,
+  hasOverflowDivider = false,
   contentStyle,
   children,
 }: Props): ReactElement {
@@ -40,6 +44,10 @@ export function FieldScrollView({
   const contentRef = useRef<View>(null);
   const offsetRef = useRef(0);
   const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  // Overflow within the content's bottom padding cuts nothing off.
+  const isOverflowing = contentHeight > viewportHeight + SPACING.medium;
+  const borderColor = useColor(isOverflowing ? 'border' : 'transparent');
   const animated = !useReducedMotion();
 
   const revealField = useCallback(
@@ -64,10 +72,12 @@ export function FieldScrollView({
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={16}
       onLayout={event => setViewportHeight(event.nativeEvent.layout.height)}
+      onContentSizeChange={(_width, height) => setContentHeight(height)}
       onScroll={event => {
         offsetRef.current = event.nativeEvent.contentOffset.y;
         onOffsetChange?.(offsetRef.current);
       }}
+      style={hasOverflowDivider && [styles.divided, { borderColor }]}
       contentContainerStyle={styles.grow}
     >
       <View ref={contentRef} style={[styles.grow, contentStyle]}>
@@ -94,4 +104,5 @@ export function useFieldReveal(isFocused: boolean): RefObject<View | null> {
 
 const styles = StyleSheet.create({
   grow: { flexGrow: 1 },
+  divided: { borderBottomWidth: 1 },
 });

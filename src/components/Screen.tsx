@@ -73,6 +73,7 @@ export function Screen({
             <FieldScrollView
               scrollRef={scrollRef}
               onOffsetChange={offset => setIsScrolled(offset > 0)}
+              hasOverflowDivider={Boolean(footer)}
               contentStyle={[
                 styles.scrollContent,
                 { paddingBottom: footer ? SPACING.medium : bottomPadding },

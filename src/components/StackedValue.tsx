@@ -53,6 +53,6 @@ export function StackedValue({
 
 const styles = StyleSheet.create({
   stack: { alignSelf: 'stretch' },
-  // Offsets the empty space in the number's line box.
-  unit: { marginTop: -SPACING.tiny, marginBottom: SPACING.medium },
+  // Balances the empty space above the digits in the number's line box.
+  unit: { marginBottom: SPACING.medium },
 });

@@ -10,7 +10,7 @@ import Toast, {
   type ToastConfigParams,
   type ToastShowParams,
 } from 'react-native-toast-message';
-import { useTheme } from '../theme/ThemeProvider';
+import { DARK_PALETTE } from '../theme/palettes';
 import {
   DURATIONS,
   FLOATING_SHADOW,
@@ -19,7 +19,7 @@ import {
   SPACING,
 } from '../theme/tokens';
 import { AppText } from './AppText';
-import { Icon } from './Icon';
+import { InlineIcon } from './InlineIcon';
 
 const TOAST_KINDS = {
   info: { icon: Info, color: 'link', visibilityTime: 3000 },
@@ -51,26 +51,24 @@ interface ToastCardProps extends Pick<
   kind: ToastKind;
 }
 
+/** It is dark in every theme, to stand out from the header that it covers. */
 function ToastCard({
   kind,
   text1,
   isVisible,
 }: ToastCardProps): ReactElement | null {
-  const { colors, isDark } = useTheme();
   if (text1 === undefined) {
     return null;
   }
   const { icon, color } = TOAST_KINDS[kind];
-  const backgroundColor = isDark ? colors.surfaceRaised : colors.surface;
   return (
-    <View
-      accessible
-      role="alert"
-      aria-hidden={!isVisible}
-      style={[styles.card, { backgroundColor, borderColor: colors.border }]}
-    >
-      <Icon icon={icon} color={color} />
-      <AppText variant="callout" style={styles.message}>
+    <View accessible role="alert" aria-hidden={!isVisible} style={styles.card}>
+      <InlineIcon icon={icon} size={20} color={DARK_PALETTE[color]} />
+      <AppText
+        variant="callout"
+        color={DARK_PALETTE.text}
+        style={styles.message}
+      >
         {text1}
       </AppText>
     </View>
@@ -133,6 +131,8 @@ const styles = StyleSheet.create({
     paddingEnd: 20,
     borderRadius: RADII.card,
     borderWidth: 1,
+    borderColor: DARK_PALETTE.track,
+    backgroundColor: DARK_PALETTE.surfaceRaised,
     boxShadow: FLOATING_SHADOW,
     pointerEvents: 'none',
   },

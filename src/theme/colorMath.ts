@@ -25,6 +25,11 @@ export function blendColors(
   return colord(background).mix(color, opacity, 'rgb').toHex();
 }
 
+/** Lowers the HSL lightness by `amount`, 0 to 1. Unlike blending with black, it keeps the saturation. */
+export function darkenColor(color: string, amount: number): string {
+  return colord(color).darken(amount).toHex();
+}
+
 /** Black or white, whichever has more contrast on `background`. */
 export function getGlyphColor(background: string): string {
   return getContrast(BLACK, background) >= getContrast(WHITE, background)

@@ -1,6 +1,7 @@
 import {
   BLACK,
   blendColors,
+  darkenColor,
   ensureContrast,
   getGlyphColor,
   WHITE,
@@ -29,6 +30,9 @@ const MIN_FILL_CONTRAST = { light: 1.5, dark: 3 };
 /** The light tint is stronger, to stand out from the grey background too. */
 const TINT_OPACITY = { light: 0.24, dark: 0.18 };
 
+/** Without it, the contrast adjustment turns a pastel colour grey or brown. */
+const TEXT_DARKENING = { light: 0.07, dark: 0 };
+
 /** `color` is any hex colour. */
 export function createCounterScheme(
   color: string,
@@ -53,7 +57,7 @@ export function createCounterScheme(
     cardBackground,
     cardBorder: blendColors(fill, cardBackground, 0.14),
     screenBackground,
-    text: ensureContrast(fill, [
+    text: ensureContrast(darkenColor(fill, TEXT_DARKENING[mode]), [
       colors.background,
       colors.surfaceRaised,
       cardBackground,

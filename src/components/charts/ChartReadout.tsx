@@ -23,7 +23,7 @@ interface Props {
   readout: Readout | null;
   /** The selected item's position across `width`, from 0 to 1. */
   fraction: number;
-  /** The width that the readout moves in. Defaults to the whole row. */
+  /** The width that the readout moves in, which a long one may exceed. Defaults to the whole row. */
   width?: number;
 }
 
@@ -39,7 +39,7 @@ export function ChartReadout({
     <View style={styles.row}>
       <View style={readout && styles.hidden}>{caption}</View>
       {readout && (
-        <View aria-hidden style={[styles.track, { width: width ?? '100%' }]}>
+        <View aria-hidden style={[styles.track, { minWidth: width ?? '100%' }]}>
           <View style={{ flexGrow: fraction }} />
           <View style={[styles.tooltip, { backgroundColor: colors.text }]}>
             <ChartText variant="caption" color="surface">
@@ -59,7 +59,13 @@ export function ChartReadout({
 const styles = StyleSheet.create({
   row: { paddingBottom: 10 },
   hidden: { opacity: 0 },
-  track: { position: 'absolute', bottom: 0, start: 0, flexDirection: 'row' },
+  track: {
+    position: 'absolute',
+    bottom: 0,
+    start: 0,
+    maxWidth: '100%',
+    flexDirection: 'row',
+  },
   tooltip: {
     flexShrink: 1,
     flexDirection: 'row',

@@ -53,5 +53,10 @@ const styles = StyleSheet.create({
     gap: SPACING.small,
     marginTop: SPACING.small,
   },
-  button: { flexGrow: 1, flexShrink: 1, minWidth: '48%' },
+  button: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: '48%',
+    paddingHorizontal: SPACING.medium,
+  },
 });

@@ -40,7 +40,7 @@ export function ArchiveScreen({
         }
         ListFooterComponent={
           summaries.length === 0 ? null : (
-            <AppText variant="caption" color="textMuted" isCentered>
+            <AppText variant="caption" color="textMuted" style={styles.note}>
               {t('archive.note')}
             </AppText>
           )
@@ -57,4 +57,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.large,
     paddingTop: SPACING.tiny,
   },
+  note: { paddingHorizontal: SPACING.tiny },
 });

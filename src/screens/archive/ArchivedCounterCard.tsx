@@ -8,6 +8,7 @@ import { AppText } from '../../components/AppText';
 import { Chip } from '../../components/Chip';
 import { CounterPanel } from '../../components/CounterPanel';
 import type { CounterSummary } from '../../domain/counterSummary';
+import { useCounterText } from '../../hooks/useCounterText';
 import { useDeleteCounter } from '../../hooks/useDeleteCounter';
 import { useRestoreCounter } from '../../hooks/useRestoreCounter';
 import { useCounterScheme } from '../../theme/ThemeProvider';
@@ -17,10 +18,10 @@ interface Props {
   summary: CounterSummary;
 }
 
-export function ArchivedCounterCard({
-  summary: { counter, value },
-}: Props): ReactElement {
+export function ArchivedCounterCard({ summary }: Props): ReactElement {
   const { t } = useTranslation();
+  const { counter, value } = summary;
+  const { describeActivity } = useCounterText();
   const scheme = useCounterScheme(counter.color);
   const restoreCounter = useRestoreCounter();
   const deleteCounter = useDeleteCounter();
@@ -35,12 +36,16 @@ export function ArchivedCounterCard({
         </AppText>
       </View>
       <AnimatedValue value={value} unit={counter.suffix} maxFontSize={30} />
+      <AppText variant="caption" color="textMuted">
+        {describeActivity(summary)}
+      </AppText>
       <View style={[styles.row, styles.actions]}>
         <Chip
           icon={ArchiveRestore}
           label={t('archive.restore')}
           accessibleName={t('archive.restoreCounter', { name })}
           onPress={() => restoreCounter(counter)}
+          isCompact
           style={styles.action}
         />
         <Chip
@@ -48,6 +53,7 @@ export function ArchivedCounterCard({
           label={t('common.delete')}
           accessibleName={t('common.deleteItem', { name })}
           onPress={() => void deleteCounter(counter)}
+          isCompact
           style={styles.action}
         />
       </View>
@@ -56,7 +62,7 @@ export function ArchivedCounterCard({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.small },
+  row: { flexDirection: 'row', alignItems: 'center', columnGap: SPACING.small },
   swatch: { width: 12, height: 12, borderRadius: RADII.pill },
   name: { flexShrink: 1 },
   actions: { flexWrap: 'wrap', marginTop: SPACING.small },

@@ -23,15 +23,15 @@ export function CountGrid({ counts }: Props): ReactElement {
       <View style={styles.grid}>
         {COUNT_NAMES.filter(name => name in counts).map(name => (
           <View key={name} accessible style={styles.cell}>
+            <AppText variant="caption" color="textMuted">
+              {t(`backup.counts.${name}`)}
+            </AppText>
             <AppText
               variant="headline"
               isTabular
               style={counts[name] === null && styles.loading}
             >
               {formatAmount(counts[name] ?? 0)}
-            </AppText>
-            <AppText variant="caption" color="textMuted">
-              {t(`backup.counts.${name}`)}
             </AppText>
           </View>
         ))}

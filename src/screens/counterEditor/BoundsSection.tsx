@@ -39,7 +39,7 @@ export function BoundsSection({ form, layout }: Props): ReactElement {
     >
       <View style={styles.fields}>
         <FieldRow hint={t('editor.bounds.hint')}>
-          <FieldColumn minWidth={104}>
+          <FieldColumn minWidth={120}>
             <AmountField
               {...form.bindText('min')}
               ref={layout.registerView('min')}
@@ -47,7 +47,7 @@ export function BoundsSection({ form, layout }: Props): ReactElement {
               placeholder={t('common.none')}
             />
           </FieldColumn>
-          <FieldColumn minWidth={136}>
+          <FieldColumn minWidth={120}>
             <AmountField
               {...form.bindText('max')}
               ref={layout.registerView('max')}

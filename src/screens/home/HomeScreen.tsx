@@ -56,39 +56,41 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
     : { icon: Plus, label: t('editor.createTitle'), onPress: openEditor };
 
   return (
-    <Screen
-      header={<HomeHeader isReordering={isReordering && hasCounters} />}
-      isScrollable={false}
-    >
-      {(hasCounters || selectedCategory) && (
-        <CategoryChips selectedId={categoryId} onSelect={selectCategory} />
-      )}
-      {hasCounters ? (
-        <View style={styles.fill}>
-          <CounterList
-            // Each filter starts at the top of its list.
-            key={categoryId}
-            counterIds={counterIds}
-            addedId={addedId}
-            onAddedShown={clearAddedId}
-            isReordering={isReordering}
-            onReorderRequest={startReordering}
-            bottomPadding={bottomPadding + buttonClearance}
+    <View style={styles.fill}>
+      <Screen
+        header={<HomeHeader isReordering={isReordering && hasCounters} />}
+        isScrollable={false}
+      >
+        {(hasCounters || selectedCategory) && (
+          <CategoryChips selectedId={categoryId} onSelect={selectCategory} />
+        )}
+        {hasCounters ? (
+          <View style={styles.fill}>
+            <CounterList
+              // Each filter starts at the top of its list.
+              key={categoryId}
+              counterIds={counterIds}
+              addedId={addedId}
+              onAddedShown={clearAddedId}
+              isReordering={isReordering}
+              onReorderRequest={startReordering}
+              bottomPadding={bottomPadding + buttonClearance}
+            />
+            <Button
+              {...floatingAction}
+              style={[styles.floatingButton, { bottom: bottomPadding }]}
+            />
+          </View>
+        ) : (
+          <HomeEmptyState
+            category={selectedCategory}
+            onCreate={openEditor}
+            bottomPadding={bottomPadding}
           />
-          <Button
-            {...floatingAction}
-            style={[styles.floatingButton, { bottom: bottomPadding }]}
-          />
-        </View>
-      ) : (
-        <HomeEmptyState
-          category={selectedCategory}
-          onCreate={openEditor}
-          bottomPadding={bottomPadding}
-        />
-      )}
+        )}
+      </Screen>
       <AdBanner />
-    </Screen>
+    </View>
   );
 }
 
