@@ -57,4 +57,11 @@ export const scenes: Scene[] = [
       await pressControl(t('categories.category'));
     },
   },
+  {
+    name: 'categories-rename',
+    async runSteps(context) {
+      await openCategories(context);
+      await context.pressControl('Fitness');
+    },
+  },
 ];

@@ -58,6 +58,16 @@ export const scenes: Scene[] = [
     options: EXTREMES,
     runSteps: openDetail('Single event'),
   },
+  {
+    name: 'detail-uncounted',
+    options: { scenario: 'empty' },
+    async runSteps({ t, pressControl }) {
+      const name = t('home.templates.water.name');
+      await pressControl(t('home.startWith', { name }));
+      await pressControl(t('common.save'));
+      await pressControl(name);
+    },
+  },
   { name: 'detail-locked', runSteps: openDetail('Scarf') },
   {
     name: 'detail-long-text',

@@ -34,7 +34,7 @@ export const scenes: Scene[] = [
     name: 'home-locked',
     options: { pro: true },
     async runSteps({ t, pressControl }) {
-      await pressControl('Hobbies');
+      await pressControl('Hobbies', 'radio');
       await pressControl(t('home.increase', { name: 'Scarf' }));
     },
   },
@@ -65,7 +65,7 @@ export const scenes: Scene[] = [
   {
     name: 'home-category-empty',
     async runSteps({ page, t, pressControl }) {
-      await pressControl('Hobbies');
+      await pressControl('Hobbies', 'radio');
       await dragPointer(getButton(page, 'Scarf'), {
         deltaX: await getSwipeDelta(page),
       });
@@ -87,6 +87,17 @@ export const scenes: Scene[] = [
     name: 'home-reorder',
     async runSteps({ page }) {
       await getButton(page, 'Water').click({ delay: LONG_PRESS_DURATION });
+    },
+  },
+  { name: 'home-ad-failed', options: { actions: ['failAd'] } },
+  {
+    name: 'home-at-minimum',
+    options: { scenario: 'empty' },
+    async runSteps({ t, pressControl }) {
+      const name = t('home.templates.water.name');
+      await pressControl(t('home.startWith', { name }));
+      await pressControl(t('common.save'));
+      await pressControl(t('home.decrease', { name }));
     },
   },
 ];

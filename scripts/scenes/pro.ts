@@ -38,6 +38,13 @@ export const scenes: Scene[] = [
     runSteps: buyPro,
   },
   {
+    name: 'paywall-not-owned',
+    async runSteps(context) {
+      await openPaywall(context);
+      await context.pressControl(context.t('pro.restore'));
+    },
+  },
+  {
     name: 'paywall-counter-limit',
     options: { scenario: 'extremes' },
     runSteps: ({ t, pressControl }) => pressControl(t('editor.createTitle')),
@@ -48,4 +55,14 @@ export const scenes: Scene[] = [
     runSteps: openArchive,
   },
   { name: 'archive-empty', options: { pro: true }, runSteps: openArchive },
+  {
+    name: 'archive-restored',
+    options: { scenario: 'extremes', pro: true },
+    async runSteps(context) {
+      await openArchive(context);
+      await context.pressControl(
+        context.t('archive.restoreCounter', { name: 'Books' }),
+      );
+    },
+  },
 ];

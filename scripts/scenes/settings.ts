@@ -12,6 +12,13 @@ export async function openSettings(
   }
 }
 
+async function changeWritingDirection(context: SceneContext): Promise<void> {
+  const direction = await context.page.locator('body').getAttribute('dir');
+  const language = direction === 'rtl' ? LANGUAGES.en : LANGUAGES.ar;
+  await openSettings(context, context.t('settings.language'));
+  await context.pressControl(language.nativeName, 'radio');
+}
+
 export const scenes: Scene[] = [
   { name: 'settings-free', height: 1150, runSteps: openSettings },
   {
@@ -39,12 +46,20 @@ export const scenes: Scene[] = [
     name: 'settings-language',
     runSteps: context => openSettings(context, context.t('settings.language')),
   },
+  { name: 'settings-restart', runSteps: changeWritingDirection },
   {
-    name: 'settings-restart',
+    name: 'settings-restart-banner',
     async runSteps(context) {
-      await openSettings(context, context.t('settings.language'));
-      await context.pressControl(LANGUAGES.ar.nativeName, 'radio');
+      await changeWritingDirection(context);
+      // `t` has the previous language, so OK and Back are found by position.
+      await context.page.getByRole('dialog').getByRole('button').click();
+      await context.page.getByRole('button').first().click();
     },
+  },
+  {
+    name: 'settings-restore-offline',
+    options: { actions: ['toggleOffline'] },
+    runSteps: context => openSettings(context, context.t('pro.restore')),
   },
   {
     name: 'settings-about',
