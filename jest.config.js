@@ -35,6 +35,17 @@ function createPlatformProject(platform) {
     testPathIgnorePatterns: [NODE_TESTS],
     testEnvironment: '<rootDir>/test/jest/ReactNativeEnvironment.js',
     resolver: '<rootDir>/test/jest/resolver.js',
+    // Reading a global is slow in Jest's sandbox, and React reads these for every element.
+    sandboxInjectedGlobals: [
+      'Array',
+      'Error',
+      'Math',
+      'Object',
+      'Reflect',
+      'String',
+      'Symbol',
+      'globalThis',
+    ],
     // Animations, toasts and `waitFor` then do not depend on the machine's speed.
     fakeTimers: {
       enableGlobally: true,
