@@ -146,7 +146,7 @@ describe('figures', () => {
 
     await act(() => stepCounter(store, counterId, 'dec'));
 
-    expect(await screen.findByLabelText('Removed, -1')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Removed, −1')).toBeOnTheScreen();
   });
 
   it('says so when the period has no activity', async () => {
