@@ -18,6 +18,27 @@ function getOpenPeriod(
   return getPeriodRange(today, goal?.period ?? 'day', firstWeekday);
 }
 
+/** After a flight west, a goal streak stays as it was on the later date that it reached. */
+async function keepLaterGoalStreak(
+  database: Database,
+  summary: CounterSummary,
+  calendar: Calendar,
+): Promise<CounterSummary> {
+  const { goal, lastActiveDate } = summary.counter;
+  if (
+    goal === null ||
+    lastActiveDate === null ||
+    lastActiveDate <= calendar.today
+  ) {
+    return summary;
+  }
+  const { streak } = await readCounterSummary(database, summary.counter, {
+    ...calendar,
+    today: lastActiveDate,
+  });
+  return { ...summary, streak };
+}
+
 /** The summary's `counter` has its goal streak advanced to today, but not saved. */
 export async function readCounterSummary(
   database: Database,
@@ -31,7 +52,8 @@ export async function readCounterSummary(
     getOpenPeriod(counter, calendar),
     calendar.today,
   );
-  return summarizeCounter(advanced ?? counter, nets, calendar);
+  const summary = summarizeCounter(advanced ?? counter, nets, calendar);
+  return keepLaterGoalStreak(database, summary, calendar);
 }
 
 /**
@@ -53,10 +75,15 @@ export async function readCounterSummaries(
     ),
     today,
   );
-  return new Map(
-    counters.map(counter => {
-      const nets = netsByCounterId.get(counter.id) ?? EMPTY_NETS;
-      return [counter.id, summarizeCounter(counter, nets, calendar)];
-    }),
-  );
+
+  const summaries = new Map<string, CounterSummary>();
+  for (const counter of counters) {
+    const nets = netsByCounterId.get(counter.id) ?? EMPTY_NETS;
+    const summary = summarizeCounter(counter, nets, calendar);
+    summaries.set(
+      counter.id,
+      await keepLaterGoalStreak(database, summary, calendar),
+    );
+  }
+  return summaries;
 }

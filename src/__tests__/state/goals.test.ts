@@ -123,3 +123,14 @@ it('counts no periods before the creation day after an edit on a clock set into 
 
   expect(getSummary().streak.current).toBe(10);
 });
+
+it('keeps a goal streak after a flight west', async () => {
+  const { incrementAt, reloadAt, getSummary } = await createCounterStore({
+    goal: { kind: 'atLeast', amount: 1, period: 'day' },
+  });
+  await incrementAt('2027-01-08T12:00Z', '2027-01-09T08:00Z');
+
+  await reloadAt('2027-01-08T20:00Z');
+
+  expect(getSummary().streak).toMatchObject({ current: 2, longest: 2 });
+});
