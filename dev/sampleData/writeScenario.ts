@@ -1,17 +1,13 @@
+import { deleteStoredData } from '../../src/backup/replaceData';
 import { deriveId } from '../../src/domain/ids';
 import { addDays, getDayStartTimestamp } from '../../src/domain/localDay';
 import type { TimeContext } from '../../src/domain/timeContext';
 import type { Database } from '../../src/services/Database';
 import type { StateStore } from '../../src/state/StateStore';
 import { getTimeContext } from '../../src/state/timeContext';
-import {
-  deleteCategoryRow,
-  readCategories,
-  saveCategory,
-} from '../../src/storage/categoryRepository';
+import { saveCategory } from '../../src/storage/categoryRepository';
 import { saveCounter } from '../../src/storage/counterRepository';
 import { saveReminder } from '../../src/storage/reminderRepository';
-import { removeAllCounters } from '../../src/storage/removeCounter';
 import {
   buildCategory,
   buildCounter,
@@ -20,13 +16,6 @@ import {
 import type { SampleCounter } from './SampleData';
 import { SCENARIOS, type ScenarioName } from './scenarios';
 import { writeHistory } from './writeHistory';
-
-async function eraseData(database: Database): Promise<void> {
-  await removeAllCounters(database);
-  for (const category of await readCategories(database)) {
-    await deleteCategoryRow(database, category.id);
-  }
-}
 
 async function writeCounter(
   database: Database,
@@ -65,7 +54,7 @@ export async function writeScenario(
   const { categoryNames, counters } = SCENARIOS[scenarioName];
   const context = getTimeContext(store);
   await store.storage.runTransaction(async database => {
-    await eraseData(database);
+    await deleteStoredData(database);
     for (const [sortOrder, name] of categoryNames.entries()) {
       await saveCategory(
         database,

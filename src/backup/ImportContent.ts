@@ -5,7 +5,7 @@ import type { Reminder } from '../domain/reminder';
 import type { Settings } from '../domain/settings';
 import type { TimeContext } from '../domain/timeContext';
 import type { InputFile } from '../services/FileSystem';
-import type { ProgressHandler } from '../storage/replayEvents';
+import type { ProgressHandler } from '../storage/progress';
 
 export type PeerSource = 'betterCounter' | 'loop';
 export type ImportSource = 'fivebar' | PeerSource;

@@ -27,7 +27,7 @@ export interface JsonElement {
   value: unknown;
 }
 
-export interface BackupParser {
+interface BackupParser {
   /** The top-level keys so far whose value is an array, even an empty one. */
   arrayKeys: ReadonlySet<unknown>;
   /** Returns the elements that `chunk` completes. */

@@ -13,8 +13,6 @@ export const COLLECTIONS = [
   'reminders',
 ] as const;
 
-export type Collection = (typeof COLLECTIONS)[number];
-
 interface EventRecord extends Omit<CountEvent, 'timestamp' | 'recordedDay'> {
   /** ISO 8601. */
   at: string;

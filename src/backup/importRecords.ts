@@ -8,8 +8,8 @@ import type { Database } from '../services/Database';
 import { resetToBounds, resetToValue } from '../storage/boundReset';
 import { readCounters, saveCounter } from '../storage/counterRepository';
 import { readCounterSummary } from '../storage/counterSummaries';
+import type { ProgressHandler } from '../storage/progress';
 import { saveReminder } from '../storage/reminderRepository';
-import type { ProgressHandler } from '../storage/replayEvents';
 import {
   copyStagedEvents,
   readStagedInitialValue,

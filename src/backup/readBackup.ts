@@ -58,8 +58,8 @@ function addElement(
   }
 }
 
-/** An invalid record is reported only once `schemaVersion`, which may come last, is known to be ours. */
-function assertValidSoFar({ fields, error }: ParsedElements): void {
+/** An invalid record is reported only once `schemaVersion`, which may come last, is known to be supported. */
+function assertElementsValid({ fields, error }: ParsedElements): void {
   const { schemaVersion } = fields;
   if (schemaVersion === undefined) {
     return;
@@ -99,7 +99,7 @@ export async function readBackup({
     for (const element of parser.parseChunk(chunk)) {
       addElement(parsed, element, context.timeZone);
     }
-    assertValidSoFar(parsed);
+    assertElementsValid(parsed);
     await onEvents(parsed.events.splice(0));
   }
 

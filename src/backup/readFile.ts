@@ -1,5 +1,5 @@
 import type { InputFile } from '../services/FileSystem';
-import type { ProgressHandler } from '../storage/replayEvents';
+import type { ProgressHandler } from '../storage/progress';
 import { ImportError } from './ImportError';
 
 /** Parsing a chunk blocks the JavaScript thread, so it is small. */

@@ -14,7 +14,7 @@ const ZIP_SIGNATURE = 'PK\x03\x04';
 /** It does not match a BetterCounter name such as `[Work] Coffee`. */
 const JSON_START_PATTERN = /^\s*(\{\s*("|\}|$)|\[\s*[{"])/;
 
-/** Goes by the first bytes, never by the file's name. */
+/** Detects the format from the first bytes of `file`, not from its name. */
 async function detectSource(file: InputFile): Promise<ImportSource> {
   const byteCount = Math.min(file.byteCount, HEAD_BYTE_COUNT);
   const headBytes = await readAllBytes({ ...file, byteCount });

@@ -6,9 +6,12 @@ import {
   readCategories,
   saveCategory,
 } from '../storage/categoryRepository';
-import { forEachWithProgress, scaleProgress } from '../storage/progress';
+import {
+  forEachWithProgress,
+  type ProgressHandler,
+  scaleProgress,
+} from '../storage/progress';
 import { removeAllCounters } from '../storage/removeCounter';
-import type { ProgressHandler } from '../storage/replayEvents';
 import { saveSettings } from '../storage/settingsRepository';
 import type { CounterRecord } from './ImportContent';
 import { importCounter, importReminder } from './importRecords';
@@ -26,9 +29,10 @@ function clearMissingCategory(
     : { ...record, categoryId: null };
 }
 
-async function deleteStoredData(
+/** Deletes every counter and category. The caller holds a transaction. */
+export async function deleteStoredData(
   database: Database,
-  onProgress: ProgressHandler,
+  onProgress?: ProgressHandler,
 ): Promise<void> {
   await removeAllCounters(database, onProgress);
   for (const category of await readCategories(database)) {

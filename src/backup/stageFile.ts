@@ -3,7 +3,7 @@ import type { TimeContext } from '../domain/timeContext';
 import type { Database } from '../services/Database';
 import type { InputFile } from '../services/FileSystem';
 import { readCounters } from '../storage/counterRepository';
-import type { ProgressHandler } from '../storage/replayEvents';
+import type { ProgressHandler } from '../storage/progress';
 import {
   countUnstagedUserEvents,
   createStagingTable,

@@ -4,8 +4,7 @@ import type { Database } from '../services/Database';
 import { readCounters } from '../storage/counterRepository';
 import { estimateEventCountSince } from '../storage/dailyTotalRepository';
 import { readEventsAfter } from '../storage/eventRepository';
-import { forEachWithProgress } from '../storage/progress';
-import type { ProgressHandler } from '../storage/replayEvents';
+import { forEachWithProgress, type ProgressHandler } from '../storage/progress';
 
 /**
  * About 60 KB of JSON. Serialising a batch blocks the JavaScript thread, and

@@ -2,8 +2,8 @@ import type { Database } from '../services/Database';
 import { MAX_FILE_BYTE_COUNT, type OutputFile } from '../services/FileSystem';
 import { readCategories } from '../storage/categoryRepository';
 import { readCounters } from '../storage/counterRepository';
+import type { ProgressHandler } from '../storage/progress';
 import { readReminders } from '../storage/reminderRepository';
-import type { ProgressHandler } from '../storage/replayEvents';
 import { readSettings } from '../storage/settingsRepository';
 import {
   EXPORT_SCHEMA_VERSION,

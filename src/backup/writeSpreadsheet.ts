@@ -5,7 +5,7 @@ import { getLocalTime } from '../domain/localDay';
 import type { Database } from '../services/Database';
 import type { OutputFile } from '../services/FileSystem';
 import { readCategories } from '../storage/categoryRepository';
-import type { ProgressHandler } from '../storage/replayEvents';
+import type { ProgressHandler } from '../storage/progress';
 import { forEachEventBatch } from './storedRecords';
 
 type Cell = string | number;

@@ -1,5 +1,5 @@
 /** Why a rule refused an action. Each reason has a message under `errors.rejection`. */
-export type RejectionReason =
+type RejectionReason =
   | 'locked'
   | 'atMin'
   | 'atMax'

@@ -5,7 +5,7 @@ import { RejectionError } from './RejectionError';
 
 type OptionalBounds = Pick<CounterFields, 'min' | 'max'>;
 
-/** `MAX_AMOUNT` stands in for a bound that is not set. */
+/** A bound that is not set defaults to ±`MAX_AMOUNT`. */
 function getBounds({ min, max }: OptionalBounds): { min: number; max: number } {
   return { min: min ?? -MAX_AMOUNT, max: max ?? MAX_AMOUNT };
 }

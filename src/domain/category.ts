@@ -9,7 +9,7 @@ export interface Category {
   updatedAt: string;
 }
 
-export const MAX_CATEGORY_NAME_LENGTH = 30;
+const MAX_CATEGORY_NAME_LENGTH = 30;
 
 /** Issue messages are `FieldError` codes. */
 export const categoryNameSchema = v.pipe(

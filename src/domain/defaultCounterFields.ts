@@ -1,6 +1,20 @@
 import type { CounterFields } from './counter';
 import { COUNTER_COLORS } from './counterColors';
 
+export const DEFAULT_COUNTER_FIELDS: CounterFields = {
+  name: '',
+  color: COUNTER_COLORS.blue,
+  startValue: 0,
+  step: 1,
+  suffix: '',
+  min: null,
+  max: null,
+  locked: false,
+  categoryId: null,
+  autoResetPeriod: 'none',
+  goal: null,
+};
+
 /** The first palette colour among those that occur least in `usedColors`. */
 function findLeastUsedColor(usedColors: string[]): string {
   const countUses = (color: string): number =>
@@ -12,17 +26,5 @@ function findLeastUsedColor(usedColors: string[]): string {
 
 /** `usedColors` holds the colour of each active counter. */
 export function createDefaultFields(usedColors: string[]): CounterFields {
-  return {
-    name: '',
-    color: findLeastUsedColor(usedColors),
-    startValue: 0,
-    step: 1,
-    suffix: '',
-    min: null,
-    max: null,
-    locked: false,
-    categoryId: null,
-    autoResetPeriod: 'none',
-    goal: null,
-  };
+  return { ...DEFAULT_COUNTER_FIELDS, color: findLeastUsedColor(usedColors) };
 }

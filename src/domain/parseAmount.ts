@@ -3,7 +3,7 @@ import type { FieldError } from './fieldError';
 import { INTL_OPTIONS } from './intlOptions';
 import { removeDirectionMarks } from './text';
 
-export type ParsedAmount =
+type ParsedAmount =
   | { amount: number; error?: undefined }
   | { amount?: undefined; error: FieldError };
 

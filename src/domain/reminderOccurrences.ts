@@ -13,7 +13,7 @@ import type { TimeContext } from './timeContext';
 
 export type ZonedInstant = Pick<TimeContext, 'timestamp' | 'timeZone'>;
 
-export interface Occurrence {
+interface Occurrence {
   day: LocalDay;
   timestamp: number;
 }

@@ -7,13 +7,12 @@ import {
   type ReminderFields,
 } from './reminder';
 import { hasReminderPassed, type ZonedInstant } from './reminderOccurrences';
-import { countCodePoints, removeUnstorableCharacters } from './text';
+import { createTextSchema } from './text';
 
-export const MAX_MESSAGE_LENGTH = 500;
+const MAX_MESSAGE_LENGTH = 500;
 
 /** The errors that the editor's controls allow. Each has a message under `reminders.errors`. */
-export type ReminderFieldError =
-  'pastTime' | 'weekdaysRequired' | 'messageTooLong';
+type ReminderFieldError = 'pastTime' | 'weekdaysRequired' | 'messageTooLong';
 
 export type ReminderFieldErrors = Partial<
   Record<keyof ReminderFields, ReminderFieldError>
@@ -33,15 +32,7 @@ const intervalDaysSchema = v.pipe(
   v.maxValue(MAX_INTERVAL_DAYS),
 );
 
-const messageSchema = v.pipe(
-  v.string(),
-  v.transform(removeUnstorableCharacters),
-  v.trim(),
-  v.check(
-    text => countCodePoints(text) <= MAX_MESSAGE_LENGTH,
-    'messageTooLong',
-  ),
-);
+const messageSchema = createTextSchema(MAX_MESSAGE_LENGTH, 'messageTooLong');
 
 /** Clears the fields that `kind` does not use. */
 function normalizeFields(fields: ReminderFields): ReminderFields {

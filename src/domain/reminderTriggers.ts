@@ -6,7 +6,7 @@ import {
 } from './reminderOccurrences';
 
 /** How many dated triggers a custom reminder gets when no limit applies. */
-export const CUSTOM_OCCURRENCE_COUNT = 10;
+const CUSTOM_OCCURRENCE_COUNT = 10;
 
 /** What the operating system can fire by itself: one date, every day, or one weekday. */
 export interface TriggerSchedule extends ReminderSchedule {

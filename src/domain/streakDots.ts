@@ -17,7 +17,7 @@ const DOT_COUNT = 7;
  * - `open`: today's period, while it is neither met nor exceeded.
  * - `untracked`: a period that ended before the counter's first day.
  */
-export type DotStatus = 'met' | 'missed' | 'exceeded' | 'open' | 'untracked';
+type DotStatus = 'met' | 'missed' | 'exceeded' | 'open' | 'untracked';
 
 interface PeriodOutcome {
   status: DotStatus;
@@ -32,7 +32,7 @@ export interface StreakDot extends PeriodOutcome {
   isCurrent: boolean;
 }
 
-export interface DotHistory {
+interface DotHistory {
   /** The earlier of the counter's creation day and the day of the user's first event. */
   firstDay: LocalDay;
   /** Every total from `getDotsStartDay` on. */

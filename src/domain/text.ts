@@ -20,7 +20,7 @@ export function countCodePoints(text: string): number {
 /** Trims the text and limits it to `maxLength` code points. */
 export function createTextSchema(
   maxLength: number,
-  tooLongError: FieldError,
+  tooLongError: FieldError | 'messageTooLong',
 ): v.GenericSchema<string> {
   return v.pipe(
     v.string(),

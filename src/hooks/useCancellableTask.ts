@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { RejectionError } from '../domain/RejectionError';
 import type { StateStore } from '../state/StateStore';
-import type { ProgressHandler } from '../storage/replayEvents';
+import type { ProgressHandler } from '../storage/progress';
 import { useExclusiveAction } from './useExclusiveAction';
 
 type Task = (store: StateStore, onProgress: ProgressHandler) => Promise<void>;

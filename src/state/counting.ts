@@ -15,7 +15,7 @@ import { claimIdempotencyKey } from '../storage/counterRepository';
 import { changeEvents } from './changeCounter';
 import type { StateStore } from './StateStore';
 
-export interface StepResult {
+interface StepResult {
   summary: CounterSummary;
   milestone: Milestone | null;
 }

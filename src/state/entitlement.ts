@@ -30,7 +30,7 @@ export async function verifyEntitlement(store: StateStore): Promise<void> {
   const wasPro = store.getState().entitlement.isPro;
   try {
     const entitlement = await store.services.billing.getEntitlement();
-    // "Not owned" is no news to a free user, and may predate a purchase that just completed.
+    // `isPro: false` changes nothing for a free user, and may predate a purchase that just completed.
     if (wasPro || entitlement.isPro) {
       await applyEntitlement(store, entitlement);
     }

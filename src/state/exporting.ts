@@ -2,7 +2,7 @@ import { writeBackup } from '../backup/writeBackup';
 import { writeSpreadsheet } from '../backup/writeSpreadsheet';
 import { getCalendarDay } from '../domain/reminderOccurrences';
 import { countUserEvents } from '../storage/eventCounts';
-import type { ProgressHandler } from '../storage/replayEvents';
+import type { ProgressHandler } from '../storage/progress';
 import { assertPro } from './entitlement';
 import type { StateStore } from './StateStore';
 import { getTimeContext } from './timeContext';

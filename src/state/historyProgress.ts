@@ -1,4 +1,4 @@
-import type { ProgressHandler } from '../storage/replayEvents';
+import type { ProgressHandler } from '../storage/progress';
 import type { StateStore } from './StateStore';
 
 /** Publishes what `operation` reports as `historyProgress` until it settles. */

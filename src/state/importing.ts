@@ -11,7 +11,7 @@ import { resolveLocale } from '../i18n/locale';
 import type { Database } from '../services/Database';
 import { readCounters } from '../storage/counterRepository';
 import { countUserEvents } from '../storage/eventCounts';
-import type { ProgressHandler } from '../storage/replayEvents';
+import type { ProgressHandler } from '../storage/progress';
 import {
   dropStagingTable,
   truncateWriteAheadLog,

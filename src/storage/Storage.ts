@@ -5,7 +5,7 @@ import { dropStagingTable } from './stagedEvents';
 import { runInTransaction } from './transaction';
 
 /** `synchronous = FULL` makes a commit survive a power loss. */
-export const PRAGMAS = [
+const PRAGMAS = [
   'PRAGMA foreign_keys = ON',
   'PRAGMA journal_mode = WAL',
   'PRAGMA synchronous = FULL',

@@ -14,9 +14,10 @@ import {
 } from './eventRepository';
 import { readPastSortKey } from './pastSortKey';
 import { buildPeriodReset, findPeriodReset } from './periodReset';
-import { replayEvents, type ProgressHandler } from './replayEvents';
+import type { ProgressHandler } from './progress';
+import { replayEvents } from './replayEvents';
 
-export interface PastEntry {
+interface PastEntry {
   /** Not 0. */
   amount: number;
   timestamp: number;

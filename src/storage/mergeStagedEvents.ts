@@ -1,8 +1,8 @@
 import type { Counter } from '../domain/counter';
 import { ALL_DAYS, type LocalDay } from '../domain/localDay';
 import type { Database } from '../services/Database';
-import { scaleProgress } from './progress';
-import { replayEvents, type ProgressHandler } from './replayEvents';
+import { type ProgressHandler, scaleProgress } from './progress';
+import { replayEvents } from './replayEvents';
 import { copyStagedEvents } from './stagedEvents';
 
 type EventTable = 'count_events' | 'staged_events';

@@ -1,4 +1,5 @@
-import type { ProgressHandler } from './replayEvents';
+/** Receives a fraction from 0 to 1. */
+export type ProgressHandler = (fraction: number) => void;
 
 /** A handler that maps 0 to 1 onto the range `start` to `end` of `onProgress`. */
 export function scaleProgress(

@@ -1,5 +1,5 @@
 import type { Database, SqlValue } from '../services/Database';
-import type { ProgressHandler } from './replayEvents';
+import type { ProgressHandler } from './progress';
 
 const DELETE_BATCH_ROW_COUNT = 10_000;
 

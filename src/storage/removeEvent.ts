@@ -7,7 +7,8 @@ import {
   readEventsAfter,
   readEventsBefore,
 } from './eventRepository';
-import { replayEvents, type ProgressHandler } from './replayEvents';
+import type { ProgressHandler } from './progress';
+import { replayEvents } from './replayEvents';
 
 /** The reset that starts the period of `event`, if `event` is that period's only other event. */
 async function findOrphanedReset(

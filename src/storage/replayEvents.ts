@@ -22,13 +22,11 @@ import {
   readEventsBefore,
   updateEventValues,
 } from './eventRepository';
+import type { ProgressHandler } from './progress';
 import { BATCH_ROW_COUNT } from './statements';
 
-/** Receives a fraction from 0 to 1. */
-export type ProgressHandler = (fraction: number) => void;
-
 /** An insertion or deletion of events anywhere in one counter's history. */
-export interface HistoryEdit {
+interface HistoryEdit {
   /** Inserts and deletes the events. */
   writeEvents: () => Promise<void>;
   /** The lowest `sortKey` among those events. */

@@ -44,14 +44,14 @@ const TOKEN_KINDS = {
 type TokenKind = keyof typeof TOKEN_KINDS;
 
 /** Indexes wrap around, so any mutation applies to any input. */
-export interface TextMutation {
+interface TextMutation {
   tokenKind: TokenKind;
   operation: 'replace' | 'copyOtherToken' | 'duplicate';
   tokenIndex: number;
   replacementIndex: number;
 }
 
-export interface ByteMutation {
+interface ByteMutation {
   operation: 'overwrite' | 'truncate';
   offset: number;
   byte: number;

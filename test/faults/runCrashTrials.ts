@@ -18,7 +18,7 @@ import {
   type CrashScenarioName,
 } from './crashScenarios';
 
-export interface CrashCounts {
+interface CrashCounts {
   /** The scenario's file operations. A kill can precede any of them. */
   operationCount: number;
   /** Kills after which the data was that of the last reported commit. */

@@ -10,7 +10,7 @@ import { computeDeltaChange } from '../../domain/valueChange';
 import type { PeerEntry } from './PeerExport';
 
 /** An entry with only a day gets noon, or the current time on the morning of that day. */
-export function getEntryTime(
+export function getPeerEventTime(
   { time }: PeerEntry,
   context: TimeContext,
 ): EventTime {
@@ -35,7 +35,7 @@ export function createEntryConverter(
   return entry => {
     occurrenceIndex =
       entry.time === previousEntry?.time ? occurrenceIndex + 1 : 0;
-    const time = getEntryTime(entry, context);
+    const time = getPeerEventTime(entry, context);
     const event: CountEvent = {
       id: deriveId(counterId, entry.time, occurrenceIndex),
       counterId,

@@ -17,7 +17,7 @@ export interface CsvFile {
   rows: string[][];
 }
 
-export interface LoopArchive {
+interface LoopArchive {
   habits: CsvFile;
   /** Only the habits that were selected for the export have one. */
   checkmarksByPosition: Map<number, CsvFile>;
@@ -47,7 +47,7 @@ function parseCsvFile(path: string, bytes: Uint8Array): CsvFile {
     skipEmptyLines: 'greedy',
     transform: normalizeText,
   });
-  // An unclosed quote would swallow the rows after it.
+  // An unclosed quote would merge the rows after it into one field.
   const quoteError = errors.find(error => error.type === 'Quotes');
   if (quoteError) {
     throw new ImportError('invalidLoopRow', {

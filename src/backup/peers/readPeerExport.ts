@@ -4,6 +4,7 @@ import {
   MAX_COUNTER_NAME_LENGTH,
   MAX_SUFFIX_LENGTH,
 } from '../../domain/counterSchema';
+import { DEFAULT_COUNTER_FIELDS } from '../../domain/defaultCounterFields';
 import { deriveId } from '../../domain/ids';
 import type { LocalDay } from '../../domain/localDay';
 import { computeStreak, type Streak } from '../../domain/streak';
@@ -19,7 +20,7 @@ import type {
 } from '../ImportContent';
 import { ImportError } from '../ImportError';
 import { readAllBytes } from '../readFile';
-import { createEntryConverter, getEntryTime } from './convertEntries';
+import { createEntryConverter, getPeerEventTime } from './convertEntries';
 import {
   MAX_PEER_BYTE_COUNT,
   type PeerCounter,
@@ -56,19 +57,13 @@ function identifyCounters({
 function convertFields(counter: IdentifiedCounter): CounterFields {
   const palette = Object.values(COUNTER_COLORS);
   return {
+    ...DEFAULT_COUNTER_FIELDS,
     name: truncateText(counter.name, MAX_COUNTER_NAME_LENGTH),
     color:
       counter.color ??
       palette[counter.sortOrder % palette.length] ??
       COUNTER_COLORS.blue,
-    startValue: 0,
-    step: 1,
     suffix: truncateText(counter.unit ?? '', MAX_SUFFIX_LENGTH),
-    min: null,
-    max: null,
-    locked: false,
-    categoryId: null,
-    autoResetPeriod: 'none',
     goal: counter.goal ?? null,
   };
 }
@@ -105,7 +100,7 @@ async function convertCounter(
   const { context } = request;
   const [firstEntry] = counter.entries;
   const creationTime = firstEntry
-    ? getEntryTime(firstEntry, context)
+    ? getPeerEventTime(firstEntry, context)
     : getEventTime(context.timestamp, context);
   return {
     ...initializeCounter(convertFields(counter), {

@@ -14,7 +14,7 @@ const MAX_DAY_COUNT_IN_WEEK_ROWS = 6 * daysInWeek;
 const MAX_DAYS_IN_MONTH = 31;
 const ROWS_PER_PAGE = monthsInYear;
 
-export interface CalendarCell {
+interface CalendarCell {
   /** Days since the first day of the period. */
   dayIndex: number;
   rowIndex: number;

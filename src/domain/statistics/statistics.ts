@@ -18,7 +18,7 @@ export interface IndexedTotal extends Omit<
   dayIndex: number;
 }
 
-export interface StatisticsInput {
+interface StatisticsInput {
   period: DayRange;
   /** The earliest of the creation day, the first event's day and today. */
   startDay: LocalDay;
