@@ -52,6 +52,12 @@ describe('counting', () => {
 });
 
 describe('the streak panel', () => {
+  it('says that a new counter has no streak yet', async () => {
+    await renderDetail();
+
+    expect(screen.getByText('No streak yet')).toBeOnTheScreen();
+  });
+
   it('names the state of each of the last seven days', async () => {
     await renderDetail(
       { createdAt: '2027-01-04T09:00:00.000Z' },
