@@ -7,14 +7,22 @@ const MAX_CLICK_DISTANCE = 24;
  */
 export function cancelDraggedClicks(): void {
   let startX = 0;
+  // Only a view with a gesture handler captures the mouse.
+  let isPointerCaptured = false;
 
   function recordStart(event: PointerEvent): void {
     startX = event.clientX;
+    isPointerCaptured = false;
+  }
+
+  function recordCapture(): void {
+    isPointerCaptured = true;
   }
 
   function cancelIfDragged(event: MouseEvent): void {
     // A click from the keyboard has a `detail` of 0 and no position.
     if (
+      isPointerCaptured &&
       event.detail > 0 &&
       Math.abs(event.clientX - startX) > MAX_CLICK_DISTANCE
     ) {
@@ -23,5 +31,6 @@ export function cancelDraggedClicks(): void {
   }
 
   window.addEventListener('pointerdown', recordStart, { capture: true });
+  window.addEventListener('gotpointercapture', recordCapture);
   window.addEventListener('click', cancelIfDragged, { capture: true });
 }
