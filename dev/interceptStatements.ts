@@ -1,4 +1,8 @@
-import type { Database, SqlValue } from '../src/services/Database';
+import type {
+  Database,
+  SqlValue,
+  StatementOptions,
+} from '../src/services/Database';
 
 /** Awaits `handleStatement` before each statement. If it throws, the statement fails. */
 export function interceptStatements(
@@ -6,9 +10,13 @@ export function interceptStatements(
   handleStatement: (sql: string) => void | Promise<void>,
 ): Database {
   return {
-    async execute<Row>(sql: string, parameters?: SqlValue[]) {
+    async execute<Row>(
+      sql: string,
+      parameters?: SqlValue[],
+      options?: StatementOptions,
+    ) {
       await handleStatement(sql);
-      return database.execute<Row>(sql, parameters);
+      return database.execute<Row>(sql, parameters, options);
     },
     close: () => database.close(),
   };

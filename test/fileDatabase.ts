@@ -1,5 +1,9 @@
 import sqlite from 'node-sqlite3-wasm';
-import type { Database, SqlValue } from '../src/services/Database';
+import type {
+  Database,
+  SqlValue,
+  StatementOptions,
+} from '../src/services/Database';
 
 /**
  * SQLite on a real file, for benchmarks and crash tests. Its lock is the
@@ -9,10 +13,36 @@ export function openFileDatabase(filePath: string): Database {
   const connection = new sqlite.Database(filePath);
   // This build has no shared memory, so WAL needs an exclusive lock.
   connection.exec('PRAGMA locking_mode = EXCLUSIVE');
+  const cachedStatements = new Map<string, sqlite.Statement>();
+
+  function executeCached(sql: string, parameters?: SqlValue[]): unknown[] {
+    const statement = cachedStatements.get(sql) ?? connection.prepare(sql);
+    cachedStatements.set(sql, statement);
+    try {
+      return statement.all(parameters);
+    } catch (error) {
+      // This library cannot run a statement again after it has failed.
+      cachedStatements.delete(sql);
+      statement.finalize();
+      throw error;
+    }
+  }
+
   return {
-    async execute<Row>(sql: string, parameters?: SqlValue[]) {
-      return connection.all(sql, parameters) as Row[];
+    async execute<Row>(
+      sql: string,
+      parameters?: SqlValue[],
+      options?: StatementOptions,
+    ) {
+      const rows = options?.isCached
+        ? executeCached(sql, parameters)
+        : connection.all(sql, parameters);
+      return rows as Row[];
     },
-    close: () => connection.close(),
+    close() {
+      cachedStatements.forEach(statement => statement.finalize());
+      cachedStatements.clear();
+      connection.close();
+    },
   };
 }

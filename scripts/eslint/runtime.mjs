@@ -42,6 +42,11 @@ function restrictSelectors(selectors, message) {
 }
 
 const PHONE_RESTRICTIONS = [
+  {
+    selector: 'ExportNamedDeclaration > VariableDeclaration[kind!="const"]',
+    message:
+      'Metro copies exports once, so importers would not see a later assignment.',
+  },
   ...restrictSelectors(MISSING_API_SELECTORS, HERMES_MESSAGE),
   ...restrictSelectors(BUILD_SWITCH_SELECTORS, ENTRY_POINT_MESSAGE),
 ];

@@ -1,6 +1,11 @@
 import type { Counter } from './counter';
 import type { DayRange, LocalDay, Weekday } from './localDay';
-import { getLatestValidDay, getPeriodRange, type Calendar } from './period';
+import {
+  getLatestValidDay,
+  getPeriodRange,
+  getPeriodStart,
+  type Calendar,
+} from './period';
 
 /** The start-over period that holds `day`, or null if the counter never starts over. */
 export function getAutoResetRange(
@@ -21,18 +26,19 @@ export function getPendingResetDay(
   counter: Counter,
   { today, firstWeekday }: Calendar,
 ): LocalDay | null {
-  const range = getAutoResetRange(counter, today, firstWeekday);
-  if (range === null) {
+  const { autoResetPeriod, lastEventDay } = counter;
+  if (autoResetPeriod === 'none') {
     return null;
   }
-  const { lastEventDay } = counter;
-  if (lastEventDay === null || lastEventDay < range.firstDay) {
-    return range.firstDay;
+  const periodStart = getPeriodStart(today, autoResetPeriod, firstWeekday);
+  if (lastEventDay === null || lastEventDay < periodStart) {
+    return periodStart;
   }
   // An event misdated by years must not suspend starting over until then.
   const isMisdated =
-    lastEventDay > range.lastDay && lastEventDay > getLatestValidDay(today);
-  return isMisdated ? range.firstDay : null;
+    getPeriodStart(lastEventDay, autoResetPeriod, firstWeekday) > periodStart &&
+    lastEventDay > getLatestValidDay(today);
+  return isMisdated ? periodStart : null;
 }
 
 export function getDisplayedValue(

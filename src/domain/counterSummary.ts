@@ -36,10 +36,11 @@ function summarizeStreak(
   calendar: Calendar,
 ): DisplayedStreak {
   if (goalProgress && counter.goalStreak) {
-    return {
-      ...includeOpenPeriod(counter.goalStreak, goalProgress),
-      period: goalProgress.goal.period,
-    };
+    const { current, longest } = includeOpenPeriod(
+      counter.goalStreak,
+      goalProgress,
+    );
+    return { current, longest, period: goalProgress.goal.period };
   }
   return {
     current: getDisplayedStreak(counter, calendar.today),

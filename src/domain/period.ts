@@ -75,7 +75,9 @@ export function getPeriodRange(
     return { firstDay: day, lastDay: day };
   }
   const firstDay = getPeriodStart(day, period, firstWeekday);
-  return { firstDay, lastDay: addDays(addPeriods(firstDay, period, 1), -1) };
+  const lastDay =
+    period === 'day' ? day : addDays(addPeriods(firstDay, period, 1), -1);
+  return { firstDay, lastDay };
 }
 
 /** Numbers the periods so that consecutive ones differ by 1. */

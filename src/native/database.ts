@@ -3,9 +3,15 @@ import {
   ANDROID_DATABASE_PATH,
   IOS_LIBRARY_PATH,
   open,
+  type QueryResult,
+  type PreparedStatement,
 } from '@op-engineering/op-sqlite';
 import { Platform } from 'react-native';
-import type { Database, SqlValue } from '../services/Database';
+import type {
+  Database,
+  SqlValue,
+  StatementOptions,
+} from '../services/Database';
 
 const DATABASE_FILE_NAME = 'fivebar.sqlite';
 
@@ -23,9 +29,28 @@ async function prepareDatabaseDirectory(): Promise<string> {
 export async function openNativeDatabase(): Promise<Database> {
   const location = await prepareDatabaseDirectory();
   const connection = open({ name: DATABASE_FILE_NAME, location });
+  const cachedStatements = new Map<string, PreparedStatement>();
+
+  function executeCached(
+    sql: string,
+    parameters: SqlValue[] = [],
+  ): Promise<QueryResult> {
+    const statement =
+      cachedStatements.get(sql) ?? connection.prepareStatement(sql);
+    cachedStatements.set(sql, statement);
+    statement.bindSync(parameters);
+    return statement.execute();
+  }
+
   return {
-    async execute<Row>(sql: string, parameters?: SqlValue[]): Promise<Row[]> {
-      const { rows } = await connection.execute(sql, parameters);
+    async execute<Row>(
+      sql: string,
+      parameters?: SqlValue[],
+      options?: StatementOptions,
+    ): Promise<Row[]> {
+      const { rows } = options?.isCached
+        ? await executeCached(sql, parameters)
+        : await connection.execute(sql, parameters);
       return rows as Row[];
     },
     close: () => connection.close(),

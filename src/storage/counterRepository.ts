@@ -25,6 +25,7 @@ export async function readCounter(
   const [row] = await database.execute<CounterRow>(
     'SELECT * FROM counters WHERE id = ?',
     [counterId],
+    { isCached: true },
   );
   if (!row) {
     throw new RejectionError('counterNotFound');

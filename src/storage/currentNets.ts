@@ -31,6 +31,7 @@ export async function readCurrentNets(
   const [row] = await database.execute<NetsRow>(
     `SELECT ${COLUMNS} FROM daily_totals WHERE counter_id = ? AND local_day BETWEEN ? AND ?`,
     [today, counterId, period.firstDay, period.lastDay],
+    { isCached: true },
   );
   return row ? decodeNets(row) : EMPTY_NETS;
 }

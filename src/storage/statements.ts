@@ -31,6 +31,7 @@ export async function insertRows(
       `INSERT INTO ${table} (${columns.join(', ')})
        VALUES ${buildPlaceholders(batch.length, columns.length)} ${conflictClause}`,
       batch.flatMap(row => Object.values(row)),
+      { isCached: batch.length === 1 },
     );
   }
 }
@@ -63,5 +64,6 @@ export async function updateRow(
   await database.execute(
     `UPDATE ${table} SET ${assignments.join(', ')} WHERE id = ?`,
     [...Object.values(values), id],
+    { isCached: true },
   );
 }

@@ -3,7 +3,11 @@ import { Platform } from 'react-native';
 import { openNativeDatabase } from '../../native/database';
 
 const { OPSQLite, ReactNativeFs } = nativeModules;
-const connection = { execute: jest.fn(), close: jest.fn() };
+const connection = {
+  execute: jest.fn(),
+  prepareStatement: jest.fn(),
+  close: jest.fn(),
+};
 
 beforeEach(() => {
   OPSQLite.open.mockReturnValue(connection);
@@ -53,6 +57,21 @@ it('returns the rows of a statement with parameters', async () => {
 
   expect(connection.execute).toHaveBeenCalledWith('SELECT ? AS value', [7]);
   expect(rows).toEqual([{ value: 7 }]);
+});
+
+it('compiles a cached statement once and binds it for each call', async () => {
+  const statement = {
+    bindSync: jest.fn(),
+    execute: async () => ({ rows: [] }),
+  };
+  connection.prepareStatement.mockReturnValue(statement);
+  const database = await openNativeDatabase();
+
+  await database.execute('SELECT ?', [1], { isCached: true });
+  await database.execute('SELECT ?', [2], { isCached: true });
+
+  expect(connection.prepareStatement.mock.calls).toEqual([['SELECT ?']]);
+  expect(statement.bindSync.mock.calls).toEqual([[[1]], [[2]]]);
 });
 
 it('closes the connection', async () => {

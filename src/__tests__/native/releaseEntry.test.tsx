@@ -31,6 +31,17 @@ async function renderReleaseEntry() {
 it('stores a tap when launched from the release entry point', async () => {
   const database = await openMemoryDatabase();
   nativeModules.OPSQLite.open.mockReturnValue({
+    prepareStatement(sql: string) {
+      let boundParameters: [];
+      return {
+        bindSync(parameters: []) {
+          boundParameters = parameters;
+        },
+        execute: async () => ({
+          rows: await database.execute(sql, boundParameters),
+        }),
+      };
+    },
     execute: async (sql: string, parameters?: []) => ({
       rows: await database.execute(sql, parameters),
     }),
