@@ -33,9 +33,9 @@ const REACT_PATTERN = {
 };
 
 const OTHER_SCREEN_PATTERN = {
-  regex: '^\\.\\./(?!\\.\\./|shared/)',
+  regex: '^\\.\\./(?!\\.\\./|common/)',
   message:
-    'Code that two screens use belongs in components, hooks or screens/shared.',
+    'Code that two screens use belongs in components, hooks or screens/common.',
 };
 
 const PRODUCTION_PATTERNS = [

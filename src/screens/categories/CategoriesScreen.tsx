@@ -16,7 +16,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { reorderCategories } from '../../state/categories';
 import type { StateStore } from '../../state/StateStore';
 import { SPACING } from '../../theme/tokens';
-import { useCategoryPrompts } from '../shared/useCategoryPrompts';
+import { useCategoryPrompts } from '../common/useCategoryPrompts';
 import { CategoryListItem } from './CategoryListItem';
 
 const DRAG_ACTIVATION_OFFSET = 5;

@@ -13,7 +13,7 @@ import { useCounterSummary } from '../../hooks/useCounterSummary';
 import { useAppState } from '../../hooks/useStateStore';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectIsPro } from '../../state/selectors';
-import { LockedNotice } from '../shared/LockedNotice';
+import { LockedNotice } from '../common/LockedNotice';
 import { CountingControls } from './CountingControls';
 import { EntryActions } from './EntryActions';
 import { ReminderList } from './ReminderList';

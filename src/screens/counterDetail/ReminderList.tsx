@@ -10,7 +10,7 @@ import { SectionLabel } from '../../components/SectionLabel';
 import { useAppState } from '../../hooks/useStateStore';
 import { useZonedNow } from '../../hooks/useZonedNow';
 import { SPACING } from '../../theme/tokens';
-import { PermissionBanner } from '../shared/PermissionBanner';
+import { PermissionBanner } from '../common/PermissionBanner';
 import { ReminderRow } from './ReminderRow';
 
 interface Props {

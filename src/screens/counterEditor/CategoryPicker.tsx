@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useActionMenu } from '../../components/dialog/useActionMenu';
 import { Row } from '../../components/Row';
 import { useAppState } from '../../hooks/useStateStore';
-import { useCategoryPrompts } from '../shared/useCategoryPrompts';
+import { useCategoryPrompts } from '../common/useCategoryPrompts';
 
 /** Menu item ids. They are numbers, so no category id equals them. */
 const NO_CATEGORY_ITEM = 0;

@@ -13,7 +13,7 @@ import { useStepCounter } from '../../hooks/useStepCounter';
 import type { ScreenProps } from '../../navigation/routes';
 import { useCounterScheme } from '../../theme/ThemeProvider';
 import { MAX_CONTENT_WIDTH, SPACING } from '../../theme/tokens';
-import { LockedNotice } from '../shared/LockedNotice';
+import { LockedNotice } from '../common/LockedNotice';
 import { CorrectionButtons } from './CorrectionButtons';
 import { FullScreenHeader } from './FullScreenHeader';
 import { FullScreenValue } from './FullScreenValue';

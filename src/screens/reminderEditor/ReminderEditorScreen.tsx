@@ -16,7 +16,7 @@ import { useNextOccurrenceText } from '../../hooks/useNextOccurrenceText';
 import { useAppState, useServices } from '../../hooks/useStateStore';
 import type { ScreenProps } from '../../navigation/routes';
 import { SPACING } from '../../theme/tokens';
-import { PermissionBanner } from '../shared/PermissionBanner';
+import { PermissionBanner } from '../common/PermissionBanner';
 import { ScheduleFields } from './ScheduleFields';
 import { TimePanel } from './TimePanel';
 import { useReminderEditor } from './useReminderEditor';
