@@ -75,9 +75,7 @@ export function getPeriodRange(
     return { firstDay: day, lastDay: day };
   }
   const firstDay = getPeriodStart(day, period, firstWeekday);
-  const lastDay =
-    period === 'day' ? day : addDays(addPeriods(firstDay, period, 1), -1);
-  return { firstDay, lastDay };
+  return { firstDay, lastDay: addDays(addPeriods(firstDay, period, 1), -1) };
 }
 
 /** Numbers the periods so that consecutive ones differ by 1. */
