@@ -66,6 +66,8 @@ module.exports = {
   // With a cold cache, a file's first test also compiles React Native.
   testTimeout: 180_000,
   workerIdleMemoryLimit: '1GB',
+  // A worker with a large heap takes longer than the default 500 ms to exit.
+  workerGracefulExitTimeout: 10_000,
   projects: [
     { ...baseProject, displayName: 'node', testRegex: NODE_TESTS },
     createPlatformProject('ios'),

@@ -142,7 +142,8 @@ describe('a sheet with a discard guard', () => {
     await renderDialogs(openNoteSheet);
     await fillField('Text', 'Milk');
 
-    await fireEvent(screen.getByText('Note'), 'requestClose');
+    const [modal] = screen.container.queryAll(({ type }) => type === 'Modal');
+    await fireEvent(modal, 'requestClose');
 
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
