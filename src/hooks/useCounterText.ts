@@ -1,12 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import type { CounterSummary, DisplayedStreak } from '../domain/counterSummary';
 import type { Goal, GoalProgress } from '../domain/goal';
-import { addDays, addMonths } from '../domain/localDay';
+import { addDays } from '../domain/localDay';
 import { useFormatter } from '../i18n/LocaleProvider';
+import { useDayText } from './useDayText';
 import { useAppState } from './useStateStore';
-
-/** A day further back than this many months is shown with its year. */
-const MAX_MONTHS_WITHOUT_YEAR = 6;
 
 interface CounterText {
   /** `8 glasses a day` or `At most 2 cups a day`. */
@@ -24,8 +22,9 @@ interface CounterText {
 /** The localised phrases that describe a counter's goal, activity and streak. */
 export function useCounterText(): CounterText {
   const { t } = useTranslation();
-  const { formatAmount, formatAmountWithUnit, formatSignedAmount, formatDay } =
+  const { formatAmount, formatAmountWithUnit, formatSignedAmount } =
     useFormatter();
+  const { describeDate } = useDayText();
   const today = useAppState(state => state.today);
 
   function describeActivity({ counter, todayNet }: CounterSummary): string {
@@ -40,9 +39,8 @@ export function useCounterText(): CounterText {
     if (lastDay === addDays(today, -1)) {
       return t('goal.activity.lastCountedYesterday');
     }
-    const isRecent = lastDay >= addMonths(today, -MAX_MONTHS_WITHOUT_YEAR);
     return t('goal.activity.lastCountedOn', {
-      day: formatDay(lastDay, isRecent ? 'short' : 'shortWithYear'),
+      day: describeDate(lastDay, 'short'),
     });
   }
 

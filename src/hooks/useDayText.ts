@@ -10,6 +10,8 @@ import { useAppState } from './useStateStore';
 /** A day further from today than this is shown with its year. */
 const MAX_DAYS_WITHOUT_YEAR = 183;
 
+type DateLength = 'short' | 'medium' | 'long';
+
 interface DayText {
   /** `Today`, `Yesterday`, `Wed 6 Jan` or `Tue, 3 Feb 2026`. */
   describeDay: (day: LocalDay) => string;
@@ -19,8 +21,8 @@ interface DayText {
   describeRange: (range: DayRange) => string;
   /** `10 Dec 2026 – 8 Jan 2027`. */
   describeRangeWithYear: (range: DayRange) => string;
-  /** A reminder's day, with its year unless that is the current one. */
-  describeScheduledDay: (day: LocalDay, format: 'medium' | 'long') => string;
+  /** Always a date, with its year unless it is within half a year of today. */
+  describeDate: (day: LocalDay, format: DateLength) => string;
 }
 
 export function useDayText(): DayText {
@@ -32,6 +34,10 @@ export function useDayText(): DayText {
     return Math.abs(countDaysBetween(day, today)) <= MAX_DAYS_WITHOUT_YEAR;
   }
 
+  function describeDate(day: LocalDay, format: DateLength): string {
+    return formatDay(day, isRecent(day) ? format : `${format}WithYear`);
+  }
+
   function describeDay(day: LocalDay): string {
     switch (countDaysBetween(day, today)) {
       case 0:
@@ -39,7 +45,7 @@ export function useDayText(): DayText {
       case 1:
         return t('common.yesterday');
       default:
-        return formatDay(day, isRecent(day) ? 'medium' : 'mediumWithYear');
+        return describeDate(day, 'medium');
     }
   }
 
@@ -51,14 +57,6 @@ export function useDayText(): DayText {
     return firstDay === lastDay
       ? firstDay
       : t('common.dayRange', { firstDay, lastDay });
-  }
-
-  function describeScheduledDay(
-    day: LocalDay,
-    format: 'medium' | 'long',
-  ): string {
-    const isCurrentYear = day.startsWith(today.slice(0, 4));
-    return formatDay(day, isCurrentYear ? format : `${format}WithYear`);
   }
 
   return {
@@ -74,6 +72,6 @@ export function useDayText(): DayText {
         formatDay(firstDay, 'shortWithYear'),
         formatDay(lastDay, 'shortWithYear'),
       ),
-    describeScheduledDay,
+    describeDate,
   };
 }

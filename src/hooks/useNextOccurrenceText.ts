@@ -15,7 +15,7 @@ export function useNextOccurrenceText(
   dayFormat: 'medium' | 'long',
 ): string | null {
   const { t } = useTranslation();
-  const { describeScheduledDay } = useDayText();
+  const { describeDate } = useDayText();
   const occurrence = getNextOccurrence(schedule, now);
   if (occurrence === null) {
     return null;
@@ -27,7 +27,7 @@ export function useNextOccurrenceText(
       return t('reminders.next.tomorrow');
     default:
       return t('reminders.next.onDay', {
-        day: describeScheduledDay(occurrence.day, dayFormat),
+        day: describeDate(occurrence.day, dayFormat),
       });
   }
 }

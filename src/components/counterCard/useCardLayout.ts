@@ -6,7 +6,7 @@ import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
  * - `wideTitle`: the title spans the card, above the value and the buttons.
  * - `stacked`: the buttons are below all the text.
  */
-export type CardLayout = 'row' | 'wideTitle' | 'stacked';
+type CardLayout = 'row' | 'wideTitle' | 'stacked';
 
 export const INCREASE_BUTTON_SIZE = 64;
 

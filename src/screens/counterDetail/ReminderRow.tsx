@@ -57,11 +57,11 @@ function useScheduleText({
 }: Reminder): string {
   const { t } = useTranslation();
   const { formatList, formatWeekday } = useFormatter();
-  const { describeScheduledDay } = useDayText();
+  const { describeDate } = useDayText();
   const orderedWeekdays = useOrderedWeekdays();
 
   if (kind === 'once' && date !== null) {
-    return describeScheduledDay(date, 'medium');
+    return describeDate(date, 'medium');
   }
   if (kind === 'custom' && intervalDays !== null) {
     return t('reminders.interval', { count: intervalDays });

@@ -28,7 +28,7 @@ export function ScheduleFields({
 }: Props): ReactElement | null {
   const { t } = useTranslation();
   const { DateTimePicker } = useServices();
-  const { describeScheduledDay } = useDayText();
+  const { describeDate } = useDayText();
 
   if (draft.kind === 'daily') {
     return null;
@@ -58,7 +58,7 @@ export function ScheduleFields({
           isCustom ? 'reminders.editor.startDate' : 'reminders.editor.date',
         )}
         value={draft.date}
-        valueText={describeScheduledDay(draft.date, 'medium')}
+        valueText={describeDate(draft.date, 'medium')}
         // The picker cannot show a `value` before `minimumDay`.
         minimumDay={isCustom ? undefined : getEarlierDay(today, draft.date)}
         onChange={date => onEdit({ date })}
