@@ -92,8 +92,8 @@ export async function readHistoryEvents(
   position: EventPosition,
   limit: number,
 ): Promise<CountEvent[]> {
-  // It ends the index scan. A sort key is never below its event's timestamp,
-  // and no time zone is a full day ahead of UTC.
+  // It ends the index scan. A `sortKey` is never before the start of its
+  // event's `localDay`, and no time zone is a full day ahead of UTC.
   const minSortKey = Date.parse(addDays(firstDay, -1));
   const rows = await database.execute<EventRow>(
     `SELECT * FROM count_events
