@@ -1,5 +1,5 @@
 import { roundAmount, sumAmounts } from './amount';
-import { getEarlierDay, type DayRange, type LocalDay } from './localDay';
+import type { DayRange, LocalDay } from './localDay';
 
 /** The aggregate of one counter's events on one local day. */
 export interface DailyTotal {
@@ -38,13 +38,4 @@ export function filterTotals(
   return totals.filter(
     ({ localDay }) => localDay >= range.firstDay && localDay <= range.lastDay,
   );
-}
-
-/** The earlier of `createdDay` and the user's first event. An automatic reset can precede both. */
-export function getFirstCountingDay(
-  createdDay: LocalDay,
-  totals: DailyTotal[],
-): LocalDay {
-  const firstTotal = totals.find(total => total.userEventCount > 0);
-  return getEarlierDay(createdDay, firstTotal?.localDay ?? createdDay);
 }

@@ -1,5 +1,5 @@
 import type { Counter } from '../domain/counter';
-import { getFirstCountingDay, type DailyTotal } from '../domain/dailyTotal';
+import type { DailyTotal } from '../domain/dailyTotal';
 import {
   advanceGoalStreak,
   canAdvanceGoalStreak,
@@ -9,6 +9,7 @@ import { ALL_DAYS, type LocalDay } from '../domain/localDay';
 import { getPeriodStart, type Calendar } from '../domain/period';
 import type { Database } from '../services/Database';
 import { readDailyTotals, readDailyTotalsSince } from './dailyTotalRepository';
+import { readFirstDay } from './firstDay';
 
 /** The `openPeriodStart` of each counter whose goal has completed a period since. */
 function getUnevaluatedStarts(
@@ -35,7 +36,7 @@ async function advanceCounter(
   unevaluatedTotals: DailyTotal[],
   calendar: Calendar,
 ): Promise<Counter> {
-  const { goal, createdDay } = counter;
+  const { goal } = counter;
   if (goal === null) {
     return counter;
   }
@@ -47,7 +48,7 @@ async function advanceCounter(
     !canAdvanceGoalStreak(goalStreak, goal, calendar)
   ) {
     totals = await readDailyTotals(database, counter.id, ALL_DAYS);
-    const firstDay = getFirstCountingDay(createdDay, totals);
+    const firstDay = await readFirstDay(database, counter);
     goalStreak = createGoalStreak(goal, firstDay, calendar);
   }
   goalStreak = advanceGoalStreak(goalStreak, goal, totals, calendar);

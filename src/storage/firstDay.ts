@@ -2,7 +2,7 @@ import type { Counter } from '../domain/counter';
 import { getEarlierDay, type LocalDay } from '../domain/localDay';
 import type { Database } from '../services/Database';
 
-/** The earlier of the counter's creation day and the day of the user's first event. */
+/** The earlier of `createdDay` and the user's first event. An automatic reset can precede both. */
 export async function readFirstDay(
   database: Database,
   { id, createdDay }: Counter,
